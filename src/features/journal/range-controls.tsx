@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { InlineError } from '@/components/ui/inline-error';
+import { OptionButton } from '@/components/ui/option-button';
+import { WrappingRow } from '@/components/ui/wrapping-row';
+import { SPACING } from '@/constants/dimensions';
+import type { DayRange } from '@/lib/calendar-math';
+
+import {
+  findRangeError,
+  formatPreset,
+  RANGE_PRESETS,
+  type RangePreset,
+  type RangeSelection,
+} from './day-ranges';
+import { LocalTimeInput } from './local-time-input';
+
+/** Noon exists on every day, and midnight does not. */
+const NOON_MINUTE = 720;
+
+const BOUND_LABELS = { from: 'From', to: 'To' } as const;
+
+type PresetProps = { selection: RangeSelection; onChange(preset: RangePreset): void };
+
+export function RangePresetPicker({ selection, onChange }: PresetProps): ReactNode {
+  return (
+    <WrappingRow role="radiogroup" aria-label="Range">
+      {RANGE_PRESETS.map((preset) => (
+        <OptionButton
+          key={preset}
+          role="radio"
+          label={formatPreset(preset)}
+          isSelected={preset === selection}
+          onPress={() => onChange(preset)}
+          style={styles.preset}
+        />
+      ))}
+    </WrappingRow>
+  );
+}
+
+type Props = {
+  selection: RangeSelection;
+  /** The days that `selection` resolves to. */
+  range: DayRange;
+  selectableRange: DayRange;
+  onChange(selection: RangeSelection): void;
+};
+
+export function RangePicker({ selection, range, selectableRange, onChange }: Props): ReactNode {
+  const error = findRangeError(range, selectableRange);
+  return (
+    <View style={styles.picker}>
+      <RangePresetPicker selection={selection} onChange={onChange} />
+      <WrappingRow>
+        {(['from', 'to'] as const).map((bound) => (
+          <LocalTimeInput
+            key={bound}
+            mode="date"
+            label={BOUND_LABELS[bound]}
+            isLabelVisible
+            isInvalid={error !== null}
+            value={{ dayIndex: range[bound], minuteOfDay: NOON_MINUTE }}
+            selectableRange={selectableRange}
+            onChange={({ dayIndex }) => onChange({ ...range, [bound]: dayIndex })}
+          />
+        ))}
+      </WrappingRow>
+      <InlineError message={error} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: { gap: SPACING.x2 },
+  preset: { flexGrow: 1, minWidth: 58, paddingHorizontal: 2 },
+});

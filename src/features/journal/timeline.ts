@@ -1,0 +1,78 @@
+import {
+  isDayInRange,
+  MS_PER_DAY,
+  toLocalTime,
+  type DayRange,
+  type LocalTime,
+} from '@/lib/calendar-math';
+
+import type { Episode } from './schemas';
+
+/** An episode with `occurredAt` parsed once, in the device's current zone. */
+export type TimelineEntry = LocalTime & { episode: Episode; timestamp: number };
+
+/** Ordered oldest first: by instant, then `createdAt`, then `id`. */
+export type Timeline = readonly TimelineEntry[];
+
+function createEntry(episode: Episode): TimelineEntry {
+  const instant = new Date(episode.occurredAt);
+  const { dayIndex, minuteOfDay } = toLocalTime(instant);
+  return { episode, timestamp: instant.getTime(), dayIndex, minuteOfDay };
+}
+
+function compareEntries(left: TimelineEntry, right: TimelineEntry): number {
+  return (
+    left.timestamp - right.timestamp ||
+    Date.parse(left.episode.createdAt) - Date.parse(right.episode.createdAt) ||
+    (left.episode.id < right.episode.id ? -1 : 1)
+  );
+}
+
+/** Binary search. `predicate` must be false for a prefix of `timeline` and true for the rest. */
+function findFirstIndex(timeline: Timeline, predicate: (entry: TimelineEntry) => boolean): number {
+  let low = 0;
+  let high = timeline.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if (predicate(timeline[middle])) high = middle;
+    else low = middle + 1;
+  }
+  return low;
+}
+
+export function buildTimeline(episodes: readonly Episode[]): Timeline {
+  return episodes.map(createEntry).sort(compareEntries);
+}
+
+export function insertEpisode(timeline: Timeline, episode: Episode): Timeline {
+  const entry = createEntry(episode);
+  const index = findFirstIndex(timeline, (other) => compareEntries(other, entry) > 0);
+  const updated = timeline.slice();
+  updated.splice(index, 0, entry);
+  return updated;
+}
+
+export function removeEpisode(timeline: Timeline, episodeId: string): Timeline {
+  return timeline.filter((entry) => entry.episode.id !== episodeId);
+}
+
+export function findEpisode(timeline: Timeline, episodeId: string): Episode | undefined {
+  return timeline.findLast((entry) => entry.episode.id === episodeId)?.episode;
+}
+
+export function listEpisodes(timeline: Timeline): Episode[] {
+  return timeline.map((entry) => entry.episode);
+}
+
+/**
+ * `dayIndex` is not monotonic where a DST change crosses midnight. The search is therefore on
+ * `timestamp`, widened by one day for the UTC offset, and the result is filtered by day.
+ */
+export function selectRange(timeline: Timeline, range: DayRange): Timeline {
+  const start = findFirstIndex(
+    timeline,
+    (entry) => entry.timestamp >= (range.from - 1) * MS_PER_DAY,
+  );
+  const end = findFirstIndex(timeline, (entry) => entry.timestamp >= (range.to + 2) * MS_PER_DAY);
+  return timeline.slice(start, end).filter((entry) => isDayInRange(entry.dayIndex, range));
+}
