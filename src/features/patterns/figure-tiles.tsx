@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Panel } from '@/components/ui/panel';
+import { CORNER_RADIUS, SPACING } from '@/constants/dimensions';
+
+import { listSummaryFigures, NOT_RECORDED_TEXT, type SummaryFigure } from './insight-labels';
+import type { Insights } from './insights';
+
+const MIN_TILE_WIDTH = 100;
+
+function describeFigure({ label, value, unit, basis }: SummaryFigure): string {
+  if (value === null) return `${label}: ${NOT_RECORDED_TEXT}`;
+  return `${label}: ${unit ? `${value} ${unit.spoken}` : value}, ${basis}`;
+}
+
+export function FigureTiles({ insights }: { insights: Insights }): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <View style={styles.row}>
+      {listSummaryFigures(insights).map((figure) => (
+        <Panel
+          key={figure.label}
+          accessible
+          role="group"
+          aria-label={describeFigure(figure)}
+          style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
+        >
+          {figure.value === null ? (
+            <AppText variant="controlStrong">{NOT_RECORDED_TEXT}</AppText>
+          ) : (
+            <AppText variant="figure">
+              {figure.value}
+              {figure.unit && <AppText variant="compact"> {figure.unit.short}</AppText>}
+            </AppText>
+          )}
+          <AppText variant="compact" style={styles.label}>
+            {figure.label}
+          </AppText>
+          <AppText variant="footnote">{figure.basis.replace(', ', '\n')}</AppText>
+        </Panel>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.x2 },
+  tile: { flexGrow: 1, gap: 2, padding: SPACING.x3, borderRadius: CORNER_RADIUS.control },
+  label: { flexGrow: 1, fontSize: 13 },
+});
