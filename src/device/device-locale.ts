@@ -1,0 +1,9 @@
+import { getCalendars, getLocales } from 'expo-localization';
+
+import type { DeviceLocale } from '@/services/service-types';
+
+export function readDeviceLocale(): DeviceLocale {
+  const [{ languageTag, regionCode }] = getLocales();
+  const [{ timeZone, uses24hourClock }] = getCalendars();
+  return { languageTag, regionCode, timeZone, uses24HourClock: uses24hourClock ?? true };
+}

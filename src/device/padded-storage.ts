@@ -1,0 +1,29 @@
+import type { KeyValueStorage } from '@/services/service-types';
+
+/** One more than `RCTInlineValueThreshold` in AsyncStorage's iOS module. */
+const MIN_FILE_VALUE_LENGTH = 1025;
+
+/**
+ * On iOS, AsyncStorage keeps short values in a manifest and long values in files. Padding keeps
+ * every value in a file, so a failed manifest write cannot leave an outdated value in the manifest.
+ */
+export function createPaddedStorage(storage: KeyValueStorage): KeyValueStorage {
+  function setItem(key: string, value: string): Promise<void> {
+    return storage.setItem(key, value.padEnd(MIN_FILE_VALUE_LENGTH));
+  }
+
+  return {
+    setItem,
+
+    async getItem(key) {
+      const value = await storage.getItem(key);
+      return value?.trimEnd() || null;
+    },
+
+    async removeItem(key) {
+      // Removal skips a file that the manifest does not list. This blanks the file and lists it.
+      await setItem(key, '');
+      await storage.removeItem(key);
+    },
+  };
+}

@@ -1,0 +1,38 @@
+import type { KeyValueStorage } from '@/services/service-types';
+
+import { ReplicaFiles } from './replica-files';
+
+/**
+ * Keeps a file replica of each value in `primary`. AsyncStorage discards its whole store after a
+ * failed open (Android) or a corrupt manifest (iOS), and one key after a failed read (iOS).
+ */
+export function createReplicatedStorage(primary: KeyValueStorage): KeyValueStorage {
+  async function setItem(key: string, value: string): Promise<void> {
+    const replica = new ReplicaFiles(key);
+    replica.beginWrite(value);
+    await primary.setItem(key, value);
+    replica.commitWrite();
+  }
+
+  async function getItem(key: string): Promise<string | null> {
+    const replica = new ReplicaFiles(key);
+    const primaryValue = await primary.getItem(key).catch((error: unknown) => {
+      if (replica.hasValue) return null;
+      throw error;
+    });
+    if (primaryValue !== null && replica.hasValue && !replica.hasPendingWrite) return primaryValue;
+
+    // One copy is missing, or a write did not commit. The replica holds the last committed value.
+    const value = (await replica.readValue()) ?? primaryValue;
+    // A failed repair is repeated by the next read.
+    if (value !== null) await setItem(key, value).catch(() => undefined);
+    return value;
+  }
+
+  async function removeItem(key: string): Promise<void> {
+    new ReplicaFiles(key).deleteFiles();
+    await primary.removeItem(key);
+  }
+
+  return { getItem, setItem, removeItem };
+}
