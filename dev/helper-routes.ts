@@ -1,0 +1,2 @@
+export const PRINT_ROUTE = '/__preview/print';
+export const DIAGNOSTICS_ROUTE = '/__preview/diagnostics';

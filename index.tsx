@@ -1,0 +1,10 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+
+import { createDeviceServices } from '@/device/device-services';
+import { Root } from '@/root';
+
+const services = createDeviceServices();
+
+registerRootComponent(() => <Root services={services} />);

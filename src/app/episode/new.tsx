@@ -1,0 +1,1 @@
+export { NewEpisodeScreen as default } from '@/features/episodes/editor-screens';
