@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
+import { Directory, Paths } from 'expo-file-system';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { AccessibilityInfo, Platform } from 'react-native';
 
@@ -15,9 +16,15 @@ import { createPaddedStorage } from './padded-storage';
 import { createPdfPrinter } from './pdf-printer';
 import { createReplicatedStorage } from './replicated-storage';
 
+const REPLICA_DIRECTORY = 'replicas';
+
+/** Android's documents are excluded from backup by the manifest. On iOS only the cache is. */
 function createDeviceStorage(): KeyValueStorage {
-  const primary = Platform.OS === 'ios' ? createPaddedStorage(AsyncStorage) : AsyncStorage;
-  return createReplicatedStorage(primary);
+  const isIos = Platform.OS === 'ios';
+  return createReplicatedStorage(
+    isIos ? createPaddedStorage(AsyncStorage) : AsyncStorage,
+    new Directory(isIos ? Paths.cache : Paths.document, REPLICA_DIRECTORY),
+  );
 }
 
 function playLightHaptic(): void {

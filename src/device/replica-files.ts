@@ -1,10 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
-import { Platform } from 'react-native';
-
-/** Android's documents are excluded from backup by the manifest. On iOS only the cache is. */
-function getReplicaDirectory(): Directory {
-  return new Directory(Platform.OS === 'ios' ? Paths.cache : Paths.document, 'replicas');
-}
+import { File, type Directory } from 'expo-file-system';
 
 function deleteIfExists(file: File): void {
   if (file.exists) file.delete();
@@ -19,9 +13,10 @@ function deleteIfExists(file: File): void {
  * - `current`: complete.
  */
 export class ReplicaFiles {
-  private readonly directory = getReplicaDirectory();
-
-  constructor(private readonly key: string) {}
+  constructor(
+    private readonly directory: Directory,
+    private readonly key: string,
+  ) {}
 
   get hasPendingWrite(): boolean {
     return this.getFile('pending').exists;

@@ -1,3 +1,5 @@
+import type { Directory } from 'expo-file-system';
+
 import type { KeyValueStorage } from '@/services/service-types';
 
 import { ReplicaFiles } from './replica-files';
@@ -6,16 +8,19 @@ import { ReplicaFiles } from './replica-files';
  * Keeps a file replica of each value in `primary`. AsyncStorage discards its whole store after a
  * failed open (Android) or a corrupt manifest (iOS), and one key after a failed read (iOS).
  */
-export function createReplicatedStorage(primary: KeyValueStorage): KeyValueStorage {
+export function createReplicatedStorage(
+  primary: KeyValueStorage,
+  directory: Directory,
+): KeyValueStorage {
   async function setItem(key: string, value: string): Promise<void> {
-    const replica = new ReplicaFiles(key);
+    const replica = new ReplicaFiles(directory, key);
     replica.beginWrite(value);
     await primary.setItem(key, value);
     replica.commitWrite();
   }
 
   async function getItem(key: string): Promise<string | null> {
-    const replica = new ReplicaFiles(key);
+    const replica = new ReplicaFiles(directory, key);
     const primaryValue = await primary.getItem(key).catch((error: unknown) => {
       if (replica.hasValue) return null;
       throw error;
@@ -30,7 +35,7 @@ export function createReplicatedStorage(primary: KeyValueStorage): KeyValueStora
   }
 
   async function removeItem(key: string): Promise<void> {
-    new ReplicaFiles(key).deleteFiles();
+    new ReplicaFiles(directory, key).deleteFiles();
     await primary.removeItem(key);
   }
 
