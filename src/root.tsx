@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import type { Services } from '@/services/service-types';
 import { ServicesContext } from '@/services/services-context';
 
-const routeContext = require.context('./app');
+import { routeContext } from './route-context';
 
 export function Root({ services }: { services: Services }): ReactNode {
   return (

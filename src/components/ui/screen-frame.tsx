@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 
 import { SPACING } from '@/constants/dimensions';
 import { useColors } from '@/hooks/use-colors';
@@ -11,22 +12,34 @@ import { ToastHost } from './toast-host';
 
 export type ScreenFrameProps = {
   hasTabBar?: boolean;
+  /** Keeps the footer and the focused input above the keyboard. */
+  hasTextInput?: boolean;
   /** Stays fixed below the scrolling content. A toast appears above it. */
   footer?: ReactNode;
   children: ReactNode;
 };
 
-export function ScreenFrame({ hasTabBar = false, footer, children }: ScreenFrameProps): ReactNode {
-  const colors = useColors();
+export function ScreenFrame(props: ScreenFrameProps): ReactNode {
+  const { hasTabBar = false, hasTextInput, footer, children } = props;
+  const backgroundColor = useColors().page;
   const { paddingBottom } = useContentInsets(hasTabBar);
+  const footerView = footer && (
+    <View style={[COLUMN_STYLE, styles.footer, { backgroundColor, paddingBottom }]}>{footer}</View>
+  );
   return (
-    <View style={[styles.fill, { backgroundColor: colors.page }]}>
+    <View style={[styles.fill, { backgroundColor }]}>
       <View style={styles.fill}>
         {children}
         <StatusBarFade />
         <ToastHost bottom={footer ? SPACING.x1 : paddingBottom} />
       </View>
-      {footer && <View style={[COLUMN_STYLE, styles.footer, { paddingBottom }]}>{footer}</View>}
+      {hasTextInput ? (
+        <KeyboardStickyView offset={{ opened: paddingBottom - SPACING.x2 }}>
+          {footerView}
+        </KeyboardStickyView>
+      ) : (
+        footerView
+      )}
     </View>
   );
 }

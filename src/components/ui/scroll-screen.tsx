@@ -8,10 +8,10 @@ import { useContentInsets } from '@/hooks/use-content-insets';
 import { COLUMN_STYLE } from './column-style';
 import { ScreenFrame, type ScreenFrameProps } from './screen-frame';
 
-/** Leaves room between the caret and the keyboard for a field's error and counter. */
-const CARET_CLEARANCE = 96;
+/** Leaves room between the caret and the keyboard for the field's error and the footer. */
+const CARET_CLEARANCE = 132;
 
-type Props = ScreenFrameProps & { hasTextInput?: boolean; scrollRef?: Ref<ScrollView> };
+type Props = ScreenFrameProps & { scrollRef?: Ref<ScrollView> };
 
 export function ScrollScreen(props: Props): ReactNode {
   const { hasTabBar = false, footer, hasTextInput, scrollRef, children } = props;
@@ -23,7 +23,7 @@ export function ScrollScreen(props: Props): ReactNode {
     contentContainerStyle: [COLUMN_STYLE, styles.content, insets, !!footer && styles.aboveFooter],
   };
   return (
-    <ScreenFrame hasTabBar={hasTabBar} footer={footer}>
+    <ScreenFrame hasTabBar={hasTabBar} hasTextInput={hasTextInput} footer={footer}>
       {hasTextInput ? (
         <KeyboardAwareScrollView
           {...scrollProps}

@@ -34,6 +34,7 @@ export function DurationSection({ draft, now, error, onChange }: Props): ReactNo
       {draft.hasDuration && (
         <TextEntry
           label="Duration in minutes"
+          placeholder="How long it lasted"
           inputMode="numeric"
           returnKeyType="done"
           value={draft.durationText}

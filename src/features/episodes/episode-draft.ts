@@ -40,9 +40,10 @@ export function createDraft(fields: EpisodeFields): EpisodeDraft {
   };
 }
 
-/** Returns NaN unless `text` is digits, because `Number` also accepts "1e2", "0x10" and "". */
-function parseMinutes(text: string): number {
+/** Returns null for blank `text`, and NaN for anything but digits: `Number` would accept "1e2". */
+function parseMinutes(text: string): number | null {
   const digits = text.normalize('NFKC').trim();
+  if (digits === '') return null;
   return /^\d+$/.test(digits) ? Number(digits) : NaN;
 }
 

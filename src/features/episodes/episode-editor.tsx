@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { ActionButton } from '@/components/ui/action-button';
 import { CloseButton } from '@/components/ui/close-button';
@@ -7,7 +7,6 @@ import { ScrollScreen } from '@/components/ui/scroll-screen';
 import { TitleBar } from '@/components/ui/title-bar';
 import { useToast } from '@/components/ui/toast-provider';
 import { useConfirmation } from '@/components/ui/use-confirmation';
-import { SPACING } from '@/constants/dimensions';
 import type { EpisodeFields } from '@/features/journal/episode-actions';
 import { useJournal, useJournalState, useTriggers } from '@/features/journal/journal-hooks';
 import { useWriteErrorHandler } from '@/features/journal/use-write-error-handler';
@@ -42,7 +41,10 @@ export function EpisodeEditor({ episodeId, original }: Props): ReactNode {
   const { requestConfirmation, confirmationDialog } = useConfirmation();
   const [draft, setDraft] = useState(() => createDraft(original));
   const [now, setNow] = useState(() => new Date());
-  const closeEditor = useDiscardGuard(hasUnsavedChanges(draft, original), requestConfirmation);
+  const { isClosing, closeEditor } = useDiscardGuard(
+    hasUnsavedChanges(draft, original),
+    requestConfirmation,
+  );
   const errors = validateDraft(draft, { original, triggers, now });
 
   function updateDraft(changes: Partial<EpisodeDraft>): void {
@@ -84,8 +86,16 @@ export function EpisodeEditor({ episodeId, original }: Props): ReactNode {
     if (isConfirmed) runWrite(() => journal.deleteEpisode(id).then(closeEditor));
   }
 
+  const saveButton = (
+    <ActionButton
+      label="Save"
+      isDisabled={isRunning || isClosing || Object.values(errors).some(Boolean)}
+      onPress={() => runWrite(saveEpisode)}
+    />
+  );
+
   return (
-    <ScrollScreen hasTextInput>
+    <ScrollScreen hasTextInput footer={saveButton}>
       <TitleBar title="Episode" trailing={<CloseButton />} />
       <OccurredAtSection
         key={zoneSignature}
@@ -103,7 +113,7 @@ export function EpisodeEditor({ episodeId, original }: Props): ReactNode {
       <TriggerSection
         draft={draft}
         originalIds={original.triggerIds}
-        error={errors.newTriggerName}
+        error={isRunning ? null : errors.newTriggerName}
         onChange={updateDraft}
         onSubmitNewTrigger={() => runWrite(storeNewTrigger)}
       />
@@ -112,25 +122,14 @@ export function EpisodeEditor({ episodeId, original }: Props): ReactNode {
         error={errors.notes}
         onChange={(notes) => updateDraft({ notes })}
       />
-      <View style={styles.actions}>
+      {episodeId !== null && (
         <ActionButton
-          label="Save"
-          isDisabled={isRunning || Object.values(errors).some(Boolean)}
-          onPress={() => runWrite(saveEpisode)}
+          variant="plainDestructive"
+          label="Delete"
+          onPress={() => confirmDeletion(episodeId)}
         />
-        {episodeId !== null && (
-          <ActionButton
-            variant="plainDestructive"
-            label="Delete"
-            onPress={() => confirmDeletion(episodeId)}
-          />
-        )}
-        {confirmationDialog}
-      </View>
+      )}
+      {confirmationDialog}
     </ScrollScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { gap: SPACING.x1 },
-});

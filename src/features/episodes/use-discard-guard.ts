@@ -8,12 +8,12 @@ import type { Confirmation } from '@/components/ui/use-confirmation';
 
 /**
  * Asks before the screen is removed with unsaved changes, by the close button, the iOS swipe or
- * Android's Back. Returns a function that closes the screen without asking.
+ * Android's Back. `closeEditor` closes the screen without asking.
  */
 export function useDiscardGuard(
   hasChanges: boolean,
   requestConfirmation: Confirmation['requestConfirmation'],
-): () => void {
+): { isClosing: boolean; closeEditor(): void } {
   const navigation = useNavigation();
   const [isClosing, setIsClosing] = useState(false);
 
@@ -34,5 +34,5 @@ export function useDiscardGuard(
     if (isClosing) closeScreen();
   }, [isClosing]);
 
-  return () => setIsClosing(true);
+  return { isClosing, closeEditor: () => setIsClosing(true) };
 }

@@ -61,7 +61,7 @@ export function LocalTimeInput(props: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
+  container: { flexGrow: 1, minWidth: '47%', maxWidth: '100%' },
   field: {
     minHeight: TARGET_SIZE.field,
     justifyContent: 'center',

@@ -74,5 +74,5 @@ export function RangePicker({ selection, range, selectableRange, onChange }: Pro
 
 const styles = StyleSheet.create({
   picker: { gap: SPACING.x2 },
-  preset: { flexGrow: 1, minWidth: 58, paddingHorizontal: 2 },
+  preset: { flexGrow: 1, minWidth: '22%', paddingHorizontal: 2 },
 });

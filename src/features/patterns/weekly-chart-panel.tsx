@@ -20,17 +20,14 @@ const PAN_ACTIVATION_DISTANCE = 8;
 /** The chart's label lists this many weeks. The step buttons reach the earlier ones. */
 const MAX_SPOKEN_WEEKS = 14;
 
-function formatWeekName({ startDay }: WeekStatistics, formatter: DateFormatter): string {
+function formatWeekName({ startDay, isPartial }: WeekStatistics, formatter: DateFormatter): string {
   const date = formatter.formatDay(startDay, 'shortDayMonthYear');
-  return `Week ${getIsoWeekNumber(startDay)}, from ${date}`;
+  return `Week ${getIsoWeekNumber(startDay)}, ${date}${isPartial ? ' (part)' : ''}`;
 }
 
-function formatWeekFigures({ count, meanIntensity, isPartial }: WeekStatistics): string {
-  const figures =
-    meanIntensity === null
-      ? 'No episodes'
-      : `${formatCount(count, 'episode')}, average ${formatDecimal(meanIntensity)}`;
-  return isPartial ? `${figures} (part of the week)` : figures;
+function formatWeekFigures({ count, meanIntensity }: WeekStatistics): string {
+  if (meanIntensity === null) return 'No episodes';
+  return `${formatCount(count, 'episode')}, average ${formatDecimal(meanIntensity)}`;
 }
 
 function describeWeek(week: WeekStatistics, formatter: DateFormatter): string {

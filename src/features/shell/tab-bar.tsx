@@ -1,4 +1,5 @@
 import { GlassView, isLiquidGlassAvailable } from 'expo-glass-effect';
+import { LinearGradient } from 'expo-linear-gradient';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
@@ -27,52 +28,60 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): R
   const solidStyle = { backgroundColor: colors.panel, borderColor: colors.hairline };
 
   return (
-    <View style={[styles.container, size, { bottom }]}>
-      {isLiquidGlassAvailable() ? (
-        <GlassView style={[styles.background, size]} />
-      ) : (
-        <View style={[styles.background, styles.outlined, size, solidStyle, elevationStyle]} />
-      )}
-      <View accessibilityRole={ROLES.list} style={styles.tabs}>
-        {state.routes.map((route, index) => {
-          const { title, tabBarIcon } = descriptors[route.key].options;
-          const isSelected = index === state.index;
-          const color = isSelected ? colors.accent : colors.secondaryText;
-          return (
-            <PressTarget
-              key={route.key}
-              role={ROLES.item}
-              aria-label={title}
-              aria-selected={isSelected}
-              onPress={() => {
-                navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-                navigation.navigate(route.name);
-              }}
-              style={[
-                styles.tab,
-                isSelected && [styles.selectedTab, { backgroundColor: colors.accentTint }],
-              ]}
-            >
-              {tabBarIcon?.({ focused: isSelected, color, size: ICON_SIZE })}
-              {isSelected && (
-                <AppText
-                  variant="controlStrong"
-                  color="accent"
-                  numberOfLines={1}
-                  maxFontSizeMultiplier={1.3}
-                >
-                  {title}
-                </AppText>
-              )}
-            </PressTarget>
-          );
-        })}
+    <>
+      <LinearGradient
+        colors={[`${colors.page}00`, colors.page]}
+        locations={[0, 0.7]}
+        style={[styles.contentFade, { height: bottom + TAB_BAR_HEIGHT }]}
+      />
+      <View style={[styles.container, size, { bottom }]}>
+        {isLiquidGlassAvailable() ? (
+          <GlassView style={[styles.background, size]} />
+        ) : (
+          <View style={[styles.background, styles.outlined, size, solidStyle, elevationStyle]} />
+        )}
+        <View accessibilityRole={ROLES.list} style={styles.tabs}>
+          {state.routes.map((route, index) => {
+            const { title, tabBarIcon } = descriptors[route.key].options;
+            const isSelected = index === state.index;
+            const color = isSelected ? colors.accent : colors.secondaryText;
+            return (
+              <PressTarget
+                key={route.key}
+                role={ROLES.item}
+                aria-label={title}
+                aria-selected={isSelected}
+                onPress={() => {
+                  navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+                  navigation.navigate(route.name);
+                }}
+                style={[
+                  styles.tab,
+                  isSelected && [styles.selectedTab, { backgroundColor: colors.accentTint }],
+                ]}
+              >
+                {tabBarIcon?.({ focused: isSelected, color, size: ICON_SIZE })}
+                {isSelected && (
+                  <AppText
+                    variant="controlStrong"
+                    color="accent"
+                    numberOfLines={1}
+                    maxFontSizeMultiplier={1.3}
+                  >
+                    {title}
+                  </AppText>
+                )}
+              </PressTarget>
+            );
+          })}
+        </View>
       </View>
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
+  contentFade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   container: { position: 'absolute', alignSelf: 'center' },
   background: { position: 'absolute', borderRadius: TAB_BAR_HEIGHT / 2 },
   outlined: { borderWidth: 1 },
