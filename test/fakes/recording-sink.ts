@@ -1,0 +1,7 @@
+export class RecordingSink {
+  events = [];
+
+  report(eventName, code) {
+    this.events.push({ eventName, code });
+  }
+}
