@@ -47,6 +47,9 @@ const DARK_COLORS: ColorSet = {
   shade5: '#c9e0cf',
 };
 
+/** The light scheme, with a hairline that is dark enough for a greyscale printer. */
+export const PRINT_COLORS: ColorSet = { ...LIGHT_COLORS, hairline: '#cfcaba' };
+
 export const COLOR_SCHEMES: Record<'light' | 'dark', ColorSet> = {
   light: LIGHT_COLORS,
   dark: DARK_COLORS,

@@ -7,6 +7,7 @@ import { listIntegers } from './numbers';
 extend(utc);
 extend(isoWeek);
 
+export const MINUTES_PER_DAY = 1440;
 export const MS_PER_MINUTE = 60_000;
 export const MS_PER_DAY = 86_400_000;
 

@@ -12,6 +12,7 @@ import { renderSvg } from './svg-markup';
 
 const MAX_MONTHS_IN_TWO_COLUMNS = 4;
 const THIRD_COLUMN_WIDTH = 203;
+const MONTHS_PER_LEGEND = 12;
 
 const SWATCHES_HTML = SHADES.map((shade) => `<b class="${shade.background}">${shade.label}</b>`);
 const LEGEND_HTML = `<p class="legend footnote">${SWATCHES_HTML.join('')} ${LEGEND_CAPTION} intensity. A date without a box is outside the range.</p>`;
@@ -37,8 +38,10 @@ export function renderCalendars(
   const rows: string[] = [];
   for (let index = 0; index < months.length; index += columnCount) {
     const rowHtml = months.slice(index, index + columnCount).join('');
-    const legendHtml = index === 0 ? LEGEND_HTML : '';
-    rows.push(`<div class="unbroken">${legendHtml}<div class="months">${rowHtml}</div></div>`);
+    const endIndex = index + columnCount;
+    const hasLegend = endIndex >= months.length || endIndex % MONTHS_PER_LEGEND === 0;
+    const legendHtml = hasLegend ? LEGEND_HTML : '';
+    rows.push(`<div class="unbroken"><div class="months">${rowHtml}</div>${legendHtml}</div>`);
   }
   return rows.join('');
 }

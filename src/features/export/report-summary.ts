@@ -36,7 +36,7 @@ function renderTopTriggers(insights: Insights): string {
     const figures = listTriggerFigures(statistics).join(' · ');
     const name = escapeHtml(statistics.trigger.name);
     const percent = (statistics.count / rankedTriggers[0].count) * 100;
-    return `<div class="trigger"><bdi>${name}</bdi> <span>${figures}</span><div style="width:${percent}%"></div></div>`;
+    return `<div class="trigger"><p><bdi>${name}</bdi><span>${figures}</span></p><div style="width:${percent}%"></div></div>`;
   });
   const footnote = [describeTriggerTies(insights), describeUntagged(insights)].filter(Boolean);
   return `<section><h2>Top triggers</h2>${rows.join('')}<p class="footnote">${footnote.join(' ')}</p></section>`;

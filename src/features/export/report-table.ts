@@ -1,13 +1,15 @@
 import { escape as escapeHtml } from 'html-escaper';
-import { weakMapMemoize } from 'reselect';
+import { lruMemoize, weakMapMemoize } from 'reselect';
 
 import { getShadeColors } from '@/constants/intensity-shades';
 import type { Trigger } from '@/features/journal/schemas';
 import { selectRange, type Timeline, type TimelineEntry } from '@/features/journal/timeline';
 import { createTriggerNameResolver } from '@/features/journal/trigger-names';
-import { getMonthRange, listMonths, type DayRange } from '@/lib/calendar-math';
+import { getMonthRange, listMonths, MINUTES_PER_DAY, type DayRange } from '@/lib/calendar-math';
 import type { DateFormatter } from '@/lib/date-formatter';
 
+/** A longer note goes below its row, across the page, and not in the narrow Notes column. */
+const MAX_COLUMN_NOTES_LENGTH = 120;
 /** A note with this many line breaks can be taller than a page, so its row is allowed to break. */
 const TALL_NOTES_PATTERN = /^(?:[^\n]*\n){36}/;
 
@@ -24,24 +26,29 @@ type Cells = Record<'date' | 'time' | 'intensity' | 'minutes' | 'triggers', stri
 };
 
 function renderRow(className: string, cells: Cells): string {
+  const notesHtml = cells.notes === null ? '' : `<p class="notes">${cells.notes}</p>`;
+  const isNotesBelow = cells.notes !== null && cells.notes.length > MAX_COLUMN_NOTES_LENGTH;
   return (
-    `<div class="row ${className}">` +
+    `<div class="entry ${className}"><div class="row">` +
     `<span class="date">${cells.date}</span>` +
     `<span class="time">${cells.time}</span>` +
     `<span class="intensity">${cells.intensity}</span>` +
     `<span class="minutes">${cells.minutes}</span>` +
     `<span class="triggers">${cells.triggers}</span>` +
-    (cells.notes ? `<p class="notes">${cells.notes}</p></div>` : '</div>')
+    (isNotesBelow ? `<p></p></div>${notesHtml}</div>` : `${notesHtml}</div></div>`)
   );
 }
 
 function createEntryRenderer(options: Options): (entry: TimelineEntry) => string {
   const { formatter, includeNotes } = options;
   const resolveTriggerNames = createTriggerNameResolver(options.triggers);
-  const renderDate = weakMapMemoize((dayIndex: number) =>
+  // `Intl` is slow on Hermes. Rows are in date order, so caching the last date is enough.
+  const renderDate = lruMemoize((dayIndex: number) =>
     escapeHtml(formatter.formatDay(dayIndex, 'shortWeekdayDayMonth')),
   );
-  const renderTime = weakMapMemoize((minute: number) => escapeHtml(formatter.formatTime(minute)));
+  const renderTime = weakMapMemoize((minute: number) => escapeHtml(formatter.formatTime(minute)), {
+    maxSize: MINUTES_PER_DAY,
+  });
   const renderName = weakMapMemoize((name: string) => `<bdi>${escapeHtml(name)}</bdi>`);
 
   return ({ episode, dayIndex, minuteOfDay }) => {

@@ -44,7 +44,7 @@ export function buildReportHtml(input: ReportInput): string {
   const unreadableNotice = input.hasUnreadableEntries
     ? `<p><b>${UNREADABLE_MESSAGE} They are not in this report.</b></p>`
     : '';
-  const calendarsClass = entries.length >= MIN_EPISODES_FOR_CHARTS ? 'new-page' : 'same-page';
+  const calendarsClass = entries.length >= MIN_EPISODES_FOR_CHARTS ? 'new-page' : '';
 
   return `<!DOCTYPE html>
 <html lang="en">

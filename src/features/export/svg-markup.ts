@@ -1,9 +1,8 @@
 import { escape as escapeHtml } from 'html-escaper';
 
-import { COLOR_SCHEMES } from '@/constants/colors';
+import { PRINT_COLORS } from '@/constants/colors';
 import type { Drawing, Shape } from '@/features/patterns/drawing';
 
-const COLORS = COLOR_SCHEMES.light;
 const FONT_WEIGHTS = { medium: 400, semibold: 600, bold: 700 };
 
 function roundCoordinate(value: number): number {
@@ -11,7 +10,7 @@ function roundCoordinate(value: number): number {
 }
 
 function renderShape(shape: Shape): string {
-  const fill = `fill="${shape.fill ? COLORS[shape.fill] : 'none'}"`;
+  const fill = `fill="${shape.fill ? PRINT_COLORS[shape.fill] : 'none'}"`;
   if (shape.type === 'text') {
     const position = `x="${roundCoordinate(shape.x)}" y="${roundCoordinate(shape.y)}"`;
     const font = `font-size="${roundCoordinate(shape.fontSize)}" font-weight="${FONT_WEIGHTS[shape.weight]}"`;
@@ -19,7 +18,7 @@ function renderShape(shape: Shape): string {
   }
 
   const paint = shape.stroke
-    ? `${fill} stroke="${COLORS[shape.stroke]}" stroke-width="${shape.strokeWidth}"`
+    ? `${fill} stroke="${PRINT_COLORS[shape.stroke]}" stroke-width="${shape.strokeWidth}"`
     : fill;
   switch (shape.type) {
     case 'rect': {

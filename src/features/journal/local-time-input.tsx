@@ -4,12 +4,18 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { CORNER_RADIUS, SPACING, TARGET_SIZE } from '@/constants/dimensions';
 import { useColors } from '@/hooks/use-colors';
-import { toInstant, toLocalTime, type DayRange, type LocalTime } from '@/lib/calendar-math';
+import {
+  MINUTES_PER_DAY,
+  toInstant,
+  toLocalTime,
+  type DayRange,
+  type LocalTime,
+} from '@/lib/calendar-math';
 import { useServices } from '@/services/services-context';
 
 import { useDateFormatter, useJournalState } from './journal-hooks';
 
-const LAST_MINUTE_OF_DAY = 1439;
+const LAST_MINUTE_OF_DAY = MINUTES_PER_DAY - 1;
 
 type Props = {
   mode: 'date' | 'time';
