@@ -2,7 +2,7 @@ import { getShadeColors } from '@/constants/intensity-shades';
 import { buildCsv } from '@/features/export/csv';
 import { getFullRange, RANGE_PRESETS } from '@/features/journal/day-ranges';
 import { buildTimeline, selectRange } from '@/features/journal/timeline';
-import { summarizeDays } from '@/features/patterns/day-summaries';
+import { computeDayMean, summarizeDays } from '@/features/patterns/day-summaries';
 import { formatIsoDate, toLocalTime } from '@/lib/calendar-math';
 
 import { toCaseFormat } from '../support/case-format';
@@ -29,7 +29,9 @@ describe.each(CASE_NAMES)('%s', (caseName) => {
       summarizeDays(timeline, getFullRange(timeline, today)),
       ([day, summary]) => ({
         date: formatIsoDate(day),
-        ...summary,
+        count: summary.count,
+        maxIntensity: summary.maxIntensity,
+        meanIntensity: computeDayMean(summary),
         shade: Number(getShadeColors(summary.maxIntensity).background.replace('shade', '')),
       }),
     );

@@ -21,13 +21,14 @@ export function ToastHost({ bottom }: { bottom: DimensionValue }): ReactNode {
   const colors = useColors();
   const elevationStyle = useElevationStyle();
   const isFocused = useIsFocused();
-  const { toast, isPersistent } = useToastState();
+  const toast = useToastState((state) => (isFocused ? state.toast : null));
+  const isPersistent = useToastState((state) => state.isPersistent);
   const { dismissToast } = useToast();
   const surfaceStyle = { backgroundColor: colors.recessed, borderColor: colors.hairline };
 
   return (
     <View collapsable={false} style={[styles.host, COLUMN_STYLE, { bottom }]}>
-      {toast && isFocused && (
+      {toast && (
         <Animated.View entering={ENTERING} exiting={EXITING}>
           <WrappingRow isJustified style={[styles.toast, surfaceStyle, elevationStyle]}>
             <View role="status" style={styles.message}>

@@ -24,7 +24,7 @@ import { HistoryItem } from './history-item';
 import { NO_FILTERS, queryHistory, type HistoryFilters } from './history-query';
 
 export function HistoryScreen(): ReactNode {
-  const insets = useContentInsets(true);
+  const { paddingTop, paddingBottom } = useContentInsets(true);
   const timeline = useFocusedTimeline();
   const triggers = useTriggers();
   const today = useToday();
@@ -49,12 +49,11 @@ export function HistoryScreen(): ReactNode {
 
   const clearProps = { label: 'Clear', onPress: () => applyFilters(NO_FILTERS) };
   const header = (
-    <View style={styles.header}>
+    <View style={[COLUMN_STYLE, styles.header, { paddingTop }]}>
       <TitleBar
         title="History"
         trailing={isFiltered && entries.length > 0 && <InlineButton {...clearProps} />}
       />
-      <UnreadableNotice consequence="They are still stored, but not listed here." />
       <FilterBar filters={filters} onChange={applyFilters} />
     </View>
   );
@@ -67,7 +66,10 @@ export function HistoryScreen(): ReactNode {
 
   return (
     <ScreenFrame hasTabBar>
+      {header}
       <FlatList
+        // New filters start a new list at the top, which renders one screen of rows first.
+        key={JSON.stringify(filters)}
         data={entries}
         keyExtractor={(entry) => entry.episode.id}
         renderItem={({ item, index }) => (
@@ -76,11 +78,13 @@ export function HistoryScreen(): ReactNode {
             isFirstOfDay={index === 0 || entries[index - 1].dayIndex !== item.dayIndex}
           />
         )}
-        ListHeaderComponent={header}
+        ListHeaderComponent={
+          <UnreadableNotice consequence="They are still stored, but not listed here." />
+        }
         ListEmptyComponent={isFiltered ? noMatches : emptyLog}
         onEndReached={loadNextPage}
         windowSize={7}
-        contentContainerStyle={[COLUMN_STYLE, styles.content, insets]}
+        contentContainerStyle={[COLUMN_STYLE, styles.content, { paddingBottom }]}
       />
     </ScreenFrame>
   );
@@ -88,5 +92,5 @@ export function HistoryScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  header: { gap: SPACING.x4 },
+  header: { gap: SPACING.x4, paddingBottom: SPACING.x2 },
 });

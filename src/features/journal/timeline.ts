@@ -1,10 +1,4 @@
-import {
-  isDayInRange,
-  MS_PER_DAY,
-  toLocalTime,
-  type DayRange,
-  type LocalTime,
-} from '@/lib/calendar-math';
+import { MS_PER_DAY, toLocalTime, type DayRange, type LocalTime } from '@/lib/calendar-math';
 
 import type { Episode } from './schemas';
 
@@ -68,11 +62,8 @@ export function listEpisodes(timeline: Timeline): Episode[] {
  * `dayIndex` is not monotonic where a DST change crosses midnight. The search is therefore on
  * `timestamp`, widened by one day for the UTC offset, and the result is filtered by day.
  */
-export function selectRange(timeline: Timeline, range: DayRange): Timeline {
-  const start = findFirstIndex(
-    timeline,
-    (entry) => entry.timestamp >= (range.from - 1) * MS_PER_DAY,
-  );
-  const end = findFirstIndex(timeline, (entry) => entry.timestamp >= (range.to + 2) * MS_PER_DAY);
-  return timeline.slice(start, end).filter((entry) => isDayInRange(entry.dayIndex, range));
+export function selectRange(timeline: Timeline, { from, to }: DayRange): Timeline {
+  const start = findFirstIndex(timeline, (entry) => entry.timestamp >= (from - 1) * MS_PER_DAY);
+  const end = findFirstIndex(timeline, (entry) => entry.timestamp >= (to + 2) * MS_PER_DAY);
+  return timeline.slice(start, end).filter(({ dayIndex }) => dayIndex >= from && dayIndex <= to);
 }

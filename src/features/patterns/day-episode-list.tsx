@@ -10,7 +10,7 @@ import { useAnnouncement } from '@/hooks/use-announcement';
 import type { DayIndex } from '@/lib/calendar-math';
 import { formatCount, formatDecimal } from '@/lib/numbers';
 
-import { summarizeDays } from './day-summaries';
+import { computeDayMean, summarizeDays } from './day-summaries';
 
 type Props = { timeline: Timeline; dayIndex: DayIndex };
 
@@ -42,7 +42,7 @@ export function DayEpisodeList({ timeline, dayIndex }: Props): ReactNode {
       {!summary && <AppText variant="detail">Nothing was logged on this day.</AppText>}
       {summary && summary.count > 1 && (
         <AppText variant="detail">
-          Highest {summary.maxIntensity}, mean {formatDecimal(summary.meanIntensity)}
+          Highest {summary.maxIntensity}, mean {formatDecimal(computeDayMean(summary))}
         </AppText>
       )}
     </LabelledSection>

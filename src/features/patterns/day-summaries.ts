@@ -2,22 +2,24 @@ import { selectRange, type Timeline } from '@/features/journal/timeline';
 import type { DayIndex, DayRange } from '@/lib/calendar-math';
 import { computeMean } from '@/lib/numbers';
 
-export type DaySummary = { count: number; maxIntensity: number; meanIntensity: number };
+export type DaySummary = { count: number; maxIntensity: number; intensitySum: number };
+
+export function computeDayMean({ intensitySum, count }: DaySummary): number {
+  return computeMean(intensitySum, count);
+}
 
 /** Returns a summary for each day of `range` that has an episode. */
 export function summarizeDays(timeline: Timeline, range: DayRange): Map<DayIndex, DaySummary> {
-  const totals = new Map<DayIndex, { count: number; maxIntensity: number; sum: number }>();
-  for (const { dayIndex, episode } of selectRange(timeline, range)) {
-    const total = totals.get(dayIndex) ?? { count: 0, maxIntensity: 0, sum: 0 };
-    total.count += 1;
-    total.sum += episode.intensity;
-    total.maxIntensity = Math.max(total.maxIntensity, episode.intensity);
-    totals.set(dayIndex, total);
-  }
-
   const summaries = new Map<DayIndex, DaySummary>();
-  totals.forEach(({ count, maxIntensity, sum }, dayIndex) => {
-    summaries.set(dayIndex, { count, maxIntensity, meanIntensity: computeMean(sum, count) });
-  });
+  for (const { dayIndex, episode } of selectRange(timeline, range)) {
+    let summary = summaries.get(dayIndex);
+    if (!summary) {
+      summary = { count: 0, maxIntensity: 0, intensitySum: 0 };
+      summaries.set(dayIndex, summary);
+    }
+    summary.count += 1;
+    summary.intensitySum += episode.intensity;
+    if (episode.intensity > summary.maxIntensity) summary.maxIntensity = episode.intensity;
+  }
   return summaries;
 }

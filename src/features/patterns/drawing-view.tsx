@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Circle, Path, Rect, Svg, Text } from 'react-native-svg';
 
@@ -13,11 +13,14 @@ import type { Drawing, Shape } from './drawing';
 
 const CHART_FONT_SIZE = 12;
 
-function renderShape(shape: Shape, key: number, colors: ColorSet): ReactNode {
+/** Takes the shape's fields as props, so a shape that a new drawing repeats is not rendered again. */
+const ShapeView = memo(function ShapeView({
+  colors,
+  ...shape
+}: Shape & { colors: ColorSet }): ReactNode {
   if (shape.type === 'text') {
     return (
       <Text
-        key={key}
         x={shape.x}
         y={shape.y}
         fontSize={shape.fontSize}
@@ -36,17 +39,19 @@ function renderShape(shape: Shape, key: number, colors: ColorSet): ReactNode {
     fill: fill ? colors[fill] : 'none',
     stroke: stroke && colors[stroke],
   };
-  if (type === 'rect') return <Rect key={key} {...props} />;
-  if (type === 'circle') return <Circle key={key} {...props} />;
-  return <Path key={key} {...props} strokeLinecap="round" strokeLinejoin="round" />;
-}
+  if (type === 'rect') return <Rect {...props} />;
+  if (type === 'circle') return <Circle {...props} />;
+  return <Path {...props} strokeLinecap="round" strokeLinejoin="round" />;
+});
 
 /** The drawing is hidden from screen readers. The caller provides its text equivalent. */
 export function DrawingView({ drawing }: { drawing: Drawing }): ReactNode {
   const colors = useColors();
   return (
     <Svg width={drawing.width} height={drawing.height} aria-hidden>
-      {drawing.shapes.map((shape, index) => renderShape(shape, index, colors))}
+      {drawing.shapes.map((shape, index) => (
+        <ShapeView key={index} {...shape} colors={colors} />
+      ))}
     </Svg>
   );
 }

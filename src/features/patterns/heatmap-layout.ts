@@ -46,25 +46,27 @@ export function createCellRect({ x, y, size }: DayCell, inset: number): Shape & 
   return { type: 'rect', x: x + inset, y: y + inset, width: side, height: side, rx };
 }
 
-function createCellShapes(cell: DayCell): Shape[] {
-  const { x, y, size, summary } = cell;
-  const shade = summary && getShadeColors(summary.maxIntensity);
-  const date = createLabel(
-    String(cell.dayOfMonth),
+function createBackground(cell: DayCell): Shape {
+  const rect = createCellRect(cell, cell.size * 0.04);
+  if (cell.summary) return { ...rect, fill: getShadeColors(cell.summary.maxIntensity).background };
+  return cell.isInRange ? { ...rect, stroke: 'hairline', strokeWidth: 1 } : rect;
+}
+
+function createDateLabel({ x, y, size, dayOfMonth, summary }: DayCell): Shape {
+  return createLabel(
+    String(dayOfMonth),
     { x: x + size * 0.17, y: y + size * 0.33, fontSize: size * 0.22 },
-    { anchor: 'start', fill: shade?.foreground },
+    { anchor: 'start', fill: summary && getShadeColors(summary.maxIntensity).foreground },
   );
-  if (!cell.isInRange) return [date];
+}
 
-  const rect = createCellRect(cell, size * 0.04);
-  if (!shade) return [{ ...rect, stroke: 'hairline', strokeWidth: 1 }, date];
-
-  const intensity = createLabel(
+function createIntensityLabel({ x, y, size, summary }: DayCell): Shape | null {
+  if (!summary) return null;
+  return createLabel(
     String(summary.maxIntensity),
     { x: x + size * 0.52, y: y + size * 0.76, fontSize: size * 0.38 },
-    { weight: 'bold', fill: shade.foreground },
+    { weight: 'bold', fill: getShadeColors(summary.maxIntensity).foreground },
   );
-  return [{ ...rect, fill: shade.background }, date, intensity];
 }
 
 export function layoutHeatmap(monthIndex: MonthIndex, options: Options): HeatmapLayout {
@@ -95,5 +97,12 @@ export function layoutHeatmap(monthIndex: MonthIndex, options: Options): Heatmap
   );
 
   const height = headerHeight + Math.ceil((firstColumn + countDays(month)) / 7) * size;
-  return { width, height, cells, shapes: [...header, ...cells.flatMap(createCellShapes)] };
+  // Shapes are grouped by type, so a change of month updates elements instead of replacing them.
+  const shapes = [
+    ...header,
+    ...cells.map(createBackground),
+    ...cells.map(createDateLabel),
+    ...cells.map(createIntensityLabel).filter((label) => label !== null),
+  ];
+  return { width, height, cells, shapes };
 }

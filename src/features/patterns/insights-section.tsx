@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
@@ -16,6 +16,18 @@ import { listStatements } from './statements';
 import { TopTriggersPanel } from './top-triggers-panel';
 import { WeeklyChartPanel } from './weekly-chart-panel';
 
+function ChartPanels({ insights }: { insights: Insights }): ReactNode {
+  const series = createBarSeries(insights, useDateFormatter());
+  return (
+    <>
+      <WeeklyChartPanel weeks={insights.weeks} />
+      <BarChartPanel {...series.timeOfDay} />
+      <BarChartPanel {...series.weekday} />
+      <BarChartPanel {...series.intensity} />
+    </>
+  );
+}
+
 type Props = {
   insights: Insights;
   preset: RangePreset;
@@ -23,14 +35,14 @@ type Props = {
 };
 
 export function InsightsSection({ insights, preset, onFilterChange }: Props): ReactNode {
-  const formatter = useDateFormatter();
+  // The charts are below the fold, so they render after the figures have been painted.
+  const deferredInsights = useDeferredValue<Insights | null>(insights, null);
   if (insights.episodeCount < MIN_EPISODES_FOR_CHARTS) {
     return <EmptyState message="Log a few more episodes to see patterns" />;
   }
 
   const scope = preset === 'all' ? 'in your log' : `in the last ${preset} days`;
   const statements = listStatements(insights, scope);
-  const series = createBarSeries(insights, formatter);
   return (
     <>
       <FigureTiles insights={insights} />
@@ -42,10 +54,7 @@ export function InsightsSection({ insights, preset, onFilterChange }: Props): Re
         </Panel>
       )}
       <TopTriggersPanel insights={insights} onFilterChange={onFilterChange} />
-      <WeeklyChartPanel weeks={insights.weeks} />
-      <BarChartPanel {...series.timeOfDay} />
-      <BarChartPanel {...series.weekday} />
-      <BarChartPanel {...series.intensity} />
+      {deferredInsights && <ChartPanels insights={deferredInsights} />}
     </>
   );
 }
