@@ -1,3 +1,5 @@
+import path from 'node:path';
+
 import type { ExpoConfig } from 'expo/config';
 
 import phoneConfig from '../app.json';
@@ -11,7 +13,7 @@ const previewConfig: ExpoConfig = {
   scheme,
   platforms: ['web'],
   userInterfaceStyle: 'automatic',
-  web: { output: 'single', favicon: './favicon.png' },
+  web: { output: 'single', favicon: path.join(__dirname, 'favicon.png') },
   experiments: { reactCompiler: true },
 };
 
