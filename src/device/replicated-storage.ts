@@ -1,5 +1,6 @@
 import type { Directory } from 'expo-file-system';
 
+import { parseJson } from '@/lib/parse-json';
 import type { KeyValueStorage } from '@/services/service-types';
 
 import { ReplicaFiles } from './replica-files';
@@ -25,9 +26,10 @@ export function createReplicatedStorage(
       if (replica.hasValue) return null;
       throw error;
     });
-    if (primaryValue !== null && replica.hasValue && !replica.hasPendingWrite) return primaryValue;
+    const isPrimaryValid = primaryValue !== null && parseJson(primaryValue) !== undefined;
+    if (isPrimaryValid && replica.hasValue && !replica.hasPendingWrite) return primaryValue;
 
-    // One copy is missing, or a write did not commit. The replica holds the last committed value.
+    // A copy is missing or corrupt, or a write did not commit. The replica has the committed value.
     const value = (await replica.readValue()) ?? primaryValue;
     // A failed repair is repeated by the next read.
     if (value !== null) await setItem(key, value).catch(() => undefined);

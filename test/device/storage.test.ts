@@ -40,6 +40,12 @@ test('serves a key whose read rejects from its replica', async () => {
   expect(await storage.getItem('episodes')).toBe(VALUE);
 });
 
+test('serves a key that holds truncated JSON from its replica', async () => {
+  await AsyncStorage.setItem('episodes', '["sec');
+
+  expect(await storage.getItem('episodes')).toBe(VALUE);
+});
+
 test('rejects, and does not return null, when the read fails and there is no replica', async () => {
   fakeDevice.disk.files.clear();
   fakeDevice.scheduleFault({ stepIndex: 0, kind: 'reject' });
