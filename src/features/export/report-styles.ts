@@ -37,6 +37,7 @@ p.footnote { margin-top: 4px; }
 .trigger { margin-bottom: 4px; }
 .trigger p { display: flex; justify-content: space-between; line-height: 14px; padding: 1px 0 2px; }
 .trigger bdi { min-width: 0; }
+.long-names bdi { font-size: 10px; line-height: 12px; }
 .trigger span { flex: none; margin-left: 8px; font-size: 11px; color: ${PRINT_COLORS.secondaryText}; }
 .trigger div { height: 5px; min-width: 5px; border-radius: 3px; background: ${PRINT_COLORS.chartBar}; }
 footer { margin-top: 12px; }

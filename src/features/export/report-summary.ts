@@ -21,6 +21,20 @@ import { HALF_COLUMN_WIDTH, REPORT_WIDTH } from './report-styles';
 import { renderSvg } from './svg-markup';
 
 const CHART_FONT_SIZE = 11;
+/** A longer trigger name can wrap if its glyphs are wide. */
+const MAX_SINGLE_LINE_NAME_LENGTH = 14;
+
+/** The compact heights leave room on the first page for five trigger names that wrap. */
+const PLOT_HEIGHTS = {
+  regular: { weekly: 90, intensity: 96, lastRow: 56 },
+  compact: { weekly: 60, intensity: 96, lastRow: 36 },
+};
+
+function hasLongNames({ rankedTriggers }: Insights): boolean {
+  return rankedTriggers
+    .slice(0, TOP_TRIGGER_COUNT)
+    .some(({ trigger }) => trigger.name.length > MAX_SINGLE_LINE_NAME_LENGTH);
+}
 
 function renderFigure({ label, value, unit, basis }: SummaryFigure): string {
   const valueHtml =
@@ -39,7 +53,8 @@ function renderTopTriggers(insights: Insights): string {
     return `<div class="trigger"><p><bdi>${name}</bdi><span>${figures}</span></p><div style="width:${percent}%"></div></div>`;
   });
   const footnote = [describeTriggerTies(insights), describeUntagged(insights)].filter(Boolean);
-  return `<section><h2>Top triggers</h2>${rows.join('')}<p class="footnote">${footnote.join(' ')}</p></section>`;
+  const className = hasLongNames(insights) ? 'long-names' : '';
+  return `<section class="${className}"><h2>Top triggers</h2>${rows.join('')}<p class="footnote">${footnote.join(' ')}</p></section>`;
 }
 
 function renderBarChart({ title, bars }: BarSeries, plotHeight: number): string {
@@ -47,8 +62,12 @@ function renderBarChart({ title, bars }: BarSeries, plotHeight: number): string 
   return `<section><h2>${title}</h2>${renderSvg(layoutBarChart(bars, options))}</section>`;
 }
 
-function renderWeeklyChart({ weeks }: Insights, formatter: DateFormatter): string {
-  const options = { width: REPORT_WIDTH, plotHeight: 90, fontSize: CHART_FONT_SIZE, formatter };
+function renderWeeklyChart(
+  { weeks }: Insights,
+  plotHeight: number,
+  formatter: DateFormatter,
+): string {
+  const options = { width: REPORT_WIDTH, plotHeight, fontSize: CHART_FONT_SIZE, formatter };
   const layout = layoutWeeklyChart(weeks, options);
   return `<h2>${WEEKLY_CHART_TITLE}</h2>${renderSvg(layout)}<p class="footnote">${layout.caption}</p>`;
 }
@@ -63,11 +82,15 @@ export function renderSummary(insights: Insights, formatter: DateFormatter): str
 
   const statements = listStatements(insights, 'in this range');
   const series = createBarSeries(insights, formatter);
+  const heights = hasLongNames(insights) ? PLOT_HEIGHTS.compact : PLOT_HEIGHTS.regular;
   return [
     figures,
     ...statements.map((statement) => `<p>${escapeHtml(statement)}</p>`),
-    renderWeeklyChart(insights, formatter),
-    renderColumns(renderTopTriggers(insights), renderBarChart(series.intensity, 96)),
-    renderColumns(renderBarChart(series.timeOfDay, 56), renderBarChart(series.weekday, 56)),
+    renderWeeklyChart(insights, heights.weekly, formatter),
+    renderColumns(renderTopTriggers(insights), renderBarChart(series.intensity, heights.intensity)),
+    renderColumns(
+      renderBarChart(series.timeOfDay, heights.lastRow),
+      renderBarChart(series.weekday, heights.lastRow),
+    ),
   ].join('');
 }

@@ -11,7 +11,7 @@ import type { DateFormatter } from '@/lib/date-formatter';
 /** A longer note goes below its row, across the page, and not in the narrow Notes column. */
 const MAX_COLUMN_NOTES_LENGTH = 120;
 /** A note with this many line breaks can be taller than a page, so its row is allowed to break. */
-const TALL_NOTES_PATTERN = /^(?:[^\n]*\n){36}/;
+const TALL_NOTES_PATTERN = /^(?:[^\n]*\n){46}/;
 
 type Options = {
   range: DayRange;
