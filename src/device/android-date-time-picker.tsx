@@ -4,6 +4,8 @@ import type { ReactNode } from 'react';
 import { PressTarget } from '@/components/ui/press-target';
 import type { DateTimePickerProps } from '@/services/service-types';
 
+const MONDAY = 1;
+
 export function AndroidDateTimePicker(props: DateTimePickerProps): ReactNode {
   const { mode, label, valueText, value, minimumDate, maximumDate, locale, onChange } = props;
 
@@ -11,7 +13,9 @@ export function AndroidDateTimePicker(props: DateTimePickerProps): ReactNode {
     DateTimePickerAndroid.open({
       mode,
       value,
-      ...(mode === 'date' ? { minimumDate, maximumDate } : { is24Hour: locale.uses24HourClock }),
+      ...(mode === 'date'
+        ? { minimumDate, maximumDate, firstDayOfWeek: MONDAY }
+        : { is24Hour: locale.uses24HourClock }),
       onValueChange: (_event, pickedValue) => onChange(pickedValue),
     });
   }

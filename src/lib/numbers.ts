@@ -9,11 +9,7 @@ export function formatDecimal(value: number): string {
 
 /** Formats as "1 episode" or "2 episodes". `noun` must have a regular plural. */
 export function formatCount(count: number, noun: string): string {
-  return `${count} ${pluralizeNoun(count, noun)}`;
-}
-
-export function pluralizeNoun(count: number, noun: string): string {
-  return count === 1 ? noun : `${noun}s`;
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }
 
 export function clampNumber(value: number, minimum: number, maximum: number): number {

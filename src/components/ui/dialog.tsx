@@ -1,6 +1,5 @@
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { CORNER_RADIUS, PANEL_PADDING, SPACING } from '@/constants/dimensions';
@@ -43,46 +42,44 @@ export function Dialog(props: Props): ReactNode {
       onRequestClose={onRequestClose}
       onDismiss={onClosed}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.fill, { backgroundColor: colors.backdrop }]}
-      >
-        <View style={[styles.fill, styles.centre, insets]}>
-          <Pressable
-            aria-hidden
-            tabIndex={-1}
-            onPress={onRequestClose}
-            style={StyleSheet.absoluteFill}
-          />
-          <View
-            onAccessibilityEscape={onRequestClose}
-            style={[styles.dialog, { backgroundColor: colors.panel, borderColor: colors.hairline }]}
+      <View style={[styles.backdrop, insets, { backgroundColor: colors.backdrop }]}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onRequestClose}
+          style={StyleSheet.absoluteFill}
+        />
+        <View
+          onAccessibilityEscape={onRequestClose}
+          style={[styles.dialog, { backgroundColor: colors.panel, borderColor: colors.hairline }]}
+        >
+          <ScrollView
+            tabIndex={0}
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.content}
           >
-            <ScrollView
-              tabIndex={0}
-              alwaysBounceVertical={false}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}
-            >
-              <AppText variant="sectionTitle" role="heading" aria-level={2}>
-                {title}
-              </AppText>
-              {children}
-            </ScrollView>
-            <ActionButton variant="plain" label={closeLabel} onPress={onRequestClose} />
-          </View>
+            <AppText variant="sectionTitle" role="heading" aria-level={2}>
+              {title}
+            </AppText>
+            {children}
+          </ScrollView>
+          <ActionButton variant="plain" label={closeLabel} onPress={onRequestClose} />
         </View>
-      </KeyboardAvoidingView>
+      </View>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  centre: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: SPACING.x4 },
+  backdrop: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.x2,
+  },
   dialog: {
     width: '100%',
-    maxWidth: 400,
+    maxWidth: 358,
     flexShrink: 1,
     paddingBottom: SPACING.x2,
     borderRadius: CORNER_RADIUS.panel,

@@ -29,10 +29,10 @@ function Illustration(): ReactNode {
 type Props = { message: string; children?: ReactNode };
 
 export function EmptyState({ message, children }: Props): ReactNode {
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   return (
     <View style={styles.container}>
-      {height >= MIN_ILLUSTRATED_HEIGHT && <Illustration />}
+      {height / fontScale >= MIN_ILLUSTRATED_HEIGHT && <Illustration />}
       <AppText color="secondaryText" style={styles.message}>
         {message}
       </AppText>

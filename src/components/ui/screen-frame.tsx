@@ -6,6 +6,7 @@ import { SPACING } from '@/constants/dimensions';
 import { useColors } from '@/hooks/use-colors';
 import { useContentInsets } from '@/hooks/use-content-insets';
 
+import { BottomFade } from './bottom-fade';
 import { COLUMN_STYLE } from './column-style';
 import { StatusBarFade } from './status-bar-fade';
 import { ToastHost } from './toast-host';
@@ -31,6 +32,7 @@ export function ScreenFrame(props: ScreenFrameProps): ReactNode {
       <View style={styles.fill}>
         {children}
         <StatusBarFade />
+        {footer && <BottomFade height={SPACING.x4} />}
         <ToastHost bottom={footer ? SPACING.x1 : paddingBottom} />
       </View>
       {hasTextInput ? (
@@ -46,5 +48,5 @@ export function ScreenFrame(props: ScreenFrameProps): ReactNode {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  footer: { gap: SPACING.x3, paddingTop: SPACING.x3 },
+  footer: { gap: SPACING.x3, paddingTop: SPACING.x2 },
 });

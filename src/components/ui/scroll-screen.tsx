@@ -39,5 +39,5 @@ export function ScrollScreen(props: Props): ReactNode {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: SPACING.x4 },
-  aboveFooter: { paddingBottom: SPACING.x2 },
+  aboveFooter: { paddingBottom: SPACING.x4 },
 });

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 
 import { ActionButton } from './action-button';
 import { AppText } from './app-text';
@@ -27,6 +28,7 @@ export function useConfirmation(): Confirmation {
   const [answer, setAnswer] = useState<boolean | null>(null);
 
   function requestConfirmation(nextRequest: ConfirmationRequest): Promise<boolean> {
+    Keyboard.dismiss();
     return new Promise((resolve) => {
       setAnswer(null);
       setRequest({ ...nextRequest, resolve });

@@ -13,7 +13,7 @@ import {
   type Backup,
 } from './backup-format';
 
-const FILE_HINT = 'Choose a file named like leeward-backup-….json.';
+const FILE_HINT = 'A backup file has a name that starts with “leeward-backup”.';
 const CSV_HEADER_PATTERN = /^[^\n]*[,;\t][^\n]*[,;\t]/;
 const SNIFF_LENGTH = 200;
 

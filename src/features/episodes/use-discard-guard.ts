@@ -1,7 +1,6 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useState } from 'react';
-import { Keyboard } from 'react-native';
 
 import { closeScreen } from '@/components/ui/close-button';
 import type { Confirmation } from '@/components/ui/use-confirmation';
@@ -18,7 +17,6 @@ export function useDiscardGuard(
   const [isClosing, setIsClosing] = useState(false);
 
   usePreventRemove(hasChanges && !isClosing, async ({ data }) => {
-    Keyboard.dismiss();
     const isConfirmed = await requestConfirmation({
       title: 'Discard changes?',
       message: "What you changed here hasn't been saved.",

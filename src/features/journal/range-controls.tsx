@@ -19,6 +19,9 @@ import { LocalTimeInput } from './local-time-input';
 /** Noon exists on every day, and midnight does not. */
 const NOON_MINUTE = 720;
 
+/** The presets wrap in pairs, so large text gives two even rows. */
+const PRESET_PAIRS = [RANGE_PRESETS.slice(0, 2), RANGE_PRESETS.slice(2)];
+
 const BOUND_LABELS = { from: 'From', to: 'To' } as const;
 
 type PresetProps = { selection: RangeSelection; onChange(preset: RangePreset): void };
@@ -26,15 +29,19 @@ type PresetProps = { selection: RangeSelection; onChange(preset: RangePreset): v
 export function RangePresetPicker({ selection, onChange }: PresetProps): ReactNode {
   return (
     <WrappingRow role="radiogroup" aria-label="Range">
-      {RANGE_PRESETS.map((preset) => (
-        <OptionButton
-          key={preset}
-          role="radio"
-          label={formatPreset(preset)}
-          isSelected={preset === selection}
-          onPress={() => onChange(preset)}
-          style={styles.preset}
-        />
+      {PRESET_PAIRS.map((pair) => (
+        <View key={pair[0]} style={styles.pair}>
+          {pair.map((preset) => (
+            <OptionButton
+              key={preset}
+              role="radio"
+              label={formatPreset(preset)}
+              isSelected={preset === selection}
+              onPress={() => onChange(preset)}
+              style={styles.preset}
+            />
+          ))}
+        </View>
       ))}
     </WrappingRow>
   );
@@ -74,5 +81,6 @@ export function RangePicker({ selection, range, selectableRange, onChange }: Pro
 
 const styles = StyleSheet.create({
   picker: { gap: SPACING.x2 },
-  preset: { flexGrow: 1, minWidth: '22%', paddingHorizontal: 2 },
+  pair: { flexGrow: 1, flexDirection: 'row', gap: SPACING.x2 },
+  preset: { flexGrow: 1, minWidth: 59, paddingHorizontal: 2 },
 });

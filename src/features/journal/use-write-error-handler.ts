@@ -1,6 +1,6 @@
 import { useToast } from '@/components/ui/toast-provider';
 
-export const WRITE_ERROR_MESSAGE = "Couldn't save, try again";
+const WRITE_ERROR_MESSAGE = "Couldn't save, try again";
 
 /** Returns the rejection handler for a journal action. */
 export function useWriteErrorHandler(): () => void {

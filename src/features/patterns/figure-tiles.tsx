@@ -8,7 +8,13 @@ import { CORNER_RADIUS, SPACING } from '@/constants/dimensions';
 import { listSummaryFigures, NOT_RECORDED_TEXT, type SummaryFigure } from './insight-labels';
 import type { Insights } from './insights';
 
-const MIN_TILE_WIDTH = 100;
+const MIN_TILE_WIDTH = 96;
+const DIGIT_WIDTH = 17;
+
+/** A long value widens its tile, because a number must not wrap. */
+function getTileWidth({ value }: SummaryFigure): number {
+  return Math.max(MIN_TILE_WIDTH, (value?.length ?? 0) * DIGIT_WIDTH + 2 * SPACING.x3);
+}
 
 function describeFigure({ label, value, unit, basis }: SummaryFigure): string {
   if (value === null) return `${label}: ${NOT_RECORDED_TEXT}`;
@@ -25,7 +31,7 @@ export function FigureTiles({ insights }: { insights: Insights }): ReactNode {
           accessible
           role="group"
           aria-label={describeFigure(figure)}
-          style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
+          style={[styles.tile, { flexBasis: getTileWidth(figure) * fontScale }]}
         >
           {figure.value === null ? (
             <AppText variant="controlStrong">{NOT_RECORDED_TEXT}</AppText>

@@ -55,7 +55,7 @@ function createBackground(cell: DayCell): Shape {
 function createDateLabel({ x, y, size, dayOfMonth, summary }: DayCell): Shape {
   return createLabel(
     String(dayOfMonth),
-    { x: x + size * 0.17, y: y + size * 0.33, fontSize: size * 0.22 },
+    { x: x + size * 0.18, y: y + size * 0.35, fontSize: size * 0.22 },
     { anchor: 'start', fill: summary && getShadeColors(summary.maxIntensity).foreground },
   );
 }
@@ -64,7 +64,7 @@ function createIntensityLabel({ x, y, size, summary }: DayCell): Shape | null {
   if (!summary) return null;
   return createLabel(
     String(summary.maxIntensity),
-    { x: x + size * 0.52, y: y + size * 0.76, fontSize: size * 0.38 },
+    { x: x + size * 0.52, y: y + size * 0.77, fontSize: size * 0.38 },
     { weight: 'bold', fill: getShadeColors(summary.maxIntensity).foreground },
   );
 }

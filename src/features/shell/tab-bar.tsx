@@ -1,10 +1,10 @@
 import { GlassView, isLiquidGlassAvailable } from 'expo-glass-effect';
-import { LinearGradient } from 'expo-linear-gradient';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
+import { BottomFade } from '@/components/ui/bottom-fade';
 import { PressTarget } from '@/components/ui/press-target';
 import { CORNER_RADIUS, SPACING, TAB_BAR_HEIGHT, TARGET_SIZE } from '@/constants/dimensions';
 import { useColors, useElevationStyle } from '@/hooks/use-colors';
@@ -29,11 +29,7 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): R
 
   return (
     <>
-      <LinearGradient
-        colors={[`${colors.page}00`, colors.page]}
-        locations={[0, 0.7]}
-        style={[styles.contentFade, { height: bottom + TAB_BAR_HEIGHT }]}
-      />
+      <BottomFade height={bottom + TAB_BAR_HEIGHT} />
       <View style={[styles.container, size, { bottom }]}>
         {isLiquidGlassAvailable() ? (
           <GlassView style={[styles.background, size]} />
@@ -81,7 +77,6 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): R
 }
 
 const styles = StyleSheet.create({
-  contentFade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   container: { position: 'absolute', alignSelf: 'center' },
   background: { position: 'absolute', borderRadius: TAB_BAR_HEIGHT / 2 },
   outlined: { borderWidth: 1 },
