@@ -93,6 +93,15 @@ const PLANNERS = {
     runOperation: (journal) => journal.deleteEpisode(episodeId),
     expectedModel: omitRecord(model, `episode:${episodeId}`),
   }),
+  logDuringEdit: (context) => {
+    const edit = PLANNERS.editEpisode(context);
+    const log = PLANNERS.log({ ...context, model: edit.expectedModel });
+    return {
+      runOperation: (journal) =>
+        Promise.all([edit.runOperation(journal), log.runOperation(journal)]),
+      expectedModel: log.expectedModel,
+    };
+  },
   createTrigger: ({ model, newId }) => ({
     runOperation: (journal) => journal.createTrigger(`${SECRET_TEXT} ${newId}`),
     expectedModel: patchRecord(model, `trigger:${newId}`, {
@@ -130,7 +139,7 @@ const PLANNERS = {
 
 export const OPERATION_NAMES = Object.keys(PLANNERS);
 
-const EPISODE_OPERATIONS = ['undo', 'editEpisode', 'deleteEpisode'];
+const EPISODE_OPERATIONS = ['undo', 'editEpisode', 'deleteEpisode', 'logDuringEdit'];
 const TRIGGER_OPERATIONS = ['renameTrigger', 'archiveTrigger', 'deleteTrigger'];
 
 /** `choice` selects the records and values. An operation whose record is missing creates one instead. */

@@ -3,7 +3,7 @@ import { readBackup } from '@/features/backup/read-backup';
 import { buildTimeline } from '@/features/journal/timeline';
 
 import { createPickedFile } from '../fakes/memory-file-service';
-import { buildBackup, buildEpisode, buildSettings, NOW } from '../support/builders';
+import { buildBackup, buildEpisode, buildSettings, buildTrigger, NOW } from '../support/builders';
 
 const episode = buildEpisode({ notes: 'café\nsecond line' });
 const backup = buildBackup({ episodes: [episode] });
@@ -30,6 +30,8 @@ test.each([
   ["another app's JSON", "isn't a Leeward backup", '{"version":1,"entries":[]}'],
   ['plain text', "isn't a Leeward backup", 'shopping list'],
   ['a newer version', 'newer version', JSON.stringify({ ...backup, version: 2 })],
+  ['a version that is text', 'its version is', JSON.stringify({ ...backup, version: '1' })],
+  ['a leading comment', 'extra text at the start', `// January\n${text}`],
   ['UTF-16', 'another encoding', Buffer.from(`\uFEFF${text}`, 'utf16le')],
   ['Latin-1', 'another encoding', Buffer.from(text, 'latin1')],
   [
@@ -44,6 +46,12 @@ test.each([
   ],
 ])('refuses %s with a message that says "%s"', async (_description, message, content) => {
   await expect(readBackup(createPickedFile(content))).rejects.toThrow(message);
+});
+
+test('trims the spaces around a trigger name', async () => {
+  const content = JSON.stringify(buildBackup({ triggers: [buildTrigger(' Work ')] }));
+
+  expect((await readBackup(createPickedFile(content))).triggers).toMatchObject([{ name: 'Work' }]);
 });
 
 test('refuses a file over 100 MB before reading it', async () => {

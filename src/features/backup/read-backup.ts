@@ -17,7 +17,10 @@ const FILE_HINT = 'A backup file has a name that starts with â€œleeward-backupâ€
 const CSV_HEADER_PATTERN = /^[^\n]*[,;\t][^\n]*[,;\t]/;
 const SNIFF_LENGTH = 200;
 
-const headerSchema = v.object({ format: v.literal(BACKUP_FORMAT_NAME), version: versionSchema });
+const headerSchema = v.object({
+  format: v.literal(BACKUP_FORMAT_NAME),
+  version: v.optional(v.unknown()),
+});
 
 /** The decoder removes a byte order mark. `fatal` stops another encoding from garbling notes. */
 function decodeText(bytes: Uint8Array): string {
@@ -34,6 +37,8 @@ function describeInvalidJson(text: string): string {
   const start = text.trimStart().slice(0, SNIFF_LENGTH);
   if (start === '') return 'This file is empty.';
   if (start.startsWith('{')) return 'This file is cut off or damaged. Try another copy of it.';
+  if (start.includes(`"${BACKUP_FORMAT_NAME}"`))
+    return 'This backup is damaged: it has extra text at the start.';
   if (CSV_HEADER_PATTERN.test(start)) {
     return `This looks like a CSV file, which can't be restored. ${FILE_HINT}`;
   }
@@ -60,6 +65,9 @@ export async function readBackup(
   if (json === undefined) throw new BackupError(describeInvalidJson(text));
   if (!v.is(headerSchema, json)) {
     throw new BackupError(`This JSON file isn't a Leeward backup. ${FILE_HINT}`);
+  }
+  if (!v.is(versionSchema, json.version)) {
+    throw new BackupError('This backup is damaged: its version is missing or invalid.');
   }
   if (json.version > BACKUP_VERSION) {
     throw new BackupError('This backup is from a newer version of Leeward. Update the app first.');

@@ -57,7 +57,8 @@ export const notesSchema = v.pipe(
 
 export const triggerNameSchema = v.pipe(
   v.string(),
-  v.check((name) => name.trim() !== '', 'Enter a name.'),
+  v.trim(),
+  v.nonEmpty('Enter a name.'),
   v.check(
     (name) => fitsCodePointLimit(name, MAX_TRIGGER_NAME_LENGTH),
     'A name can be up to 30 characters.',

@@ -25,7 +25,7 @@ export function findTriggerNameError(
   triggers: readonly Trigger[],
   renamedId?: string,
 ): string | null {
-  const schemaError = findSchemaError(triggerNameSchema, name.trim());
+  const schemaError = findSchemaError(triggerNameSchema, name);
   if (schemaError) return schemaError;
 
   const key = toNameKey(name);
