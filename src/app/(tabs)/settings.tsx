@@ -1,1 +1,1 @@
-export { SettingsScreen as default } from '@/features/settings/settings-screen';
+export { AppSettingsScreen as default } from '@/features/settings/app-settings-screen';

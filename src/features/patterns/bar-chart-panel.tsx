@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Panel } from '@/components/ui/panel';
+import { ContentPanel } from '@/components/ui/content-panel';
 import { formatCount } from '@/lib/numbers';
 
 import { layoutBarChart } from './bar-chart-layout';
@@ -14,10 +14,10 @@ export function BarChartPanel({ title, bars }: BarSeries): ReactNode {
   const chartSize = useChartSize();
   const values = bars.map((bar) => `${bar.name}: ${formatCount(bar.count, 'episode')}`);
   return (
-    <Panel title={title}>
+    <ContentPanel title={title}>
       <View accessible role="img" aria-label={values.join('. ')}>
         <DrawingView drawing={layoutBarChart(bars, { ...chartSize, plotHeight: PLOT_HEIGHT })} />
       </View>
-    </Panel>
+    </ContentPanel>
   );
 }

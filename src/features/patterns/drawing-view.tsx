@@ -56,7 +56,7 @@ export function DrawingView({ drawing }: { drawing: Drawing }): ReactNode {
   );
 }
 
-/** Returns the size of a chart inside a `Panel`. SVG text ignores the system font scale. */
+/** Returns the size of a chart inside a `ContentPanel`. SVG text ignores the system font scale. */
 export function useChartSize(): { width: number; fontSize: number } {
   const { fontScale } = useWindowDimensions();
   return {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
-import { Panel } from '@/components/ui/panel';
+import { ContentPanel } from '@/components/ui/content-panel';
 import { CORNER_RADIUS, SPACING } from '@/constants/dimensions';
 
 import { listSummaryFigures, NOT_RECORDED_TEXT, type SummaryFigure } from './insight-labels';
@@ -26,7 +26,7 @@ export function FigureTiles({ insights }: { insights: Insights }): ReactNode {
   return (
     <View style={styles.row}>
       {listSummaryFigures(insights).map((figure) => (
-        <Panel
+        <ContentPanel
           key={figure.label}
           accessible
           role="group"
@@ -45,7 +45,7 @@ export function FigureTiles({ insights }: { insights: Insights }): ReactNode {
             {figure.label}
           </AppText>
           <AppText variant="footnote">{figure.basis.replace(', ', '\n')}</AppText>
-        </Panel>
+        </ContentPanel>
       ))}
     </View>
   );

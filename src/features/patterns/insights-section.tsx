@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { EmptyState } from '@/components/ui/empty-state';
-import { Panel } from '@/components/ui/panel';
+import { ContentPanel } from '@/components/ui/content-panel';
 import { SPACING } from '@/constants/dimensions';
 import type { RangePreset } from '@/features/journal/day-ranges';
 import { useDateFormatter } from '@/features/journal/journal-hooks';
@@ -47,11 +47,11 @@ export function InsightsSection({ insights, preset, onFilterChange }: Props): Re
     <>
       <FigureTiles insights={insights} />
       {statements.length > 0 && (
-        <Panel isFeatured style={styles.statements}>
+        <ContentPanel isFeatured style={styles.statements}>
           {statements.map((statement, index) => (
             <AppText key={index}>{statement}</AppText>
           ))}
-        </Panel>
+        </ContentPanel>
       )}
       <TopTriggersPanel insights={insights} onFilterChange={onFilterChange} />
       {deferredInsights && <ChartPanels insights={deferredInsights} />}

@@ -11,9 +11,15 @@ const MIN_EPISODES_FOR_LEADING_TRIGGER = 3;
 const MIN_EPISODES_FOR_TRIGGER_TIME = 10;
 const MIN_EPISODES_FOR_PAIR = 5;
 
-const WEEKDAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'].map(
-  (name) => ({ name, noun: name, phrase: `on a ${name}` }),
-);
+const WEEKDAY_BUCKETS = [
+  'Monday',
+  'Tuesday',
+  'Wednesday',
+  'Thursday',
+  'Friday',
+  'Saturday',
+  'Sunday',
+].map((name) => ({ name, noun: name, phrase: `on a ${name}` }));
 
 type Breakdown = {
   counts: Histogram;
@@ -55,7 +61,7 @@ function describeWeekdays(insights: Insights, scope: string): string | null {
   if (insights.episodeCount < MIN_EPISODES_FOR_WEEKDAYS) return null;
   return describeBreakdown(insights, scope, {
     counts: insights.countsByWeekday,
-    buckets: WEEKDAYS,
+    buckets: WEEKDAY_BUCKETS,
     otherBucketsPhrase: 'on any other day of the week',
   });
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { InlineButton } from '@/components/ui/inline-button';
-import { Panel } from '@/components/ui/panel';
+import { ContentPanel } from '@/components/ui/content-panel';
 import { PressTarget } from '@/components/ui/press-target';
 import { WrappingRow } from '@/components/ui/wrapping-row';
 import { TARGET_SIZE } from '@/constants/dimensions';
@@ -27,7 +27,7 @@ export function TopTriggersPanel({ insights, onFilterChange }: Props): ReactNode
   ];
 
   return (
-    <Panel title="Top triggers">
+    <ContentPanel title="Top triggers">
       <View>
         {visibleTriggers.map((statistics, rank) => {
           const { trigger, count } = statistics;
@@ -68,7 +68,7 @@ export function TopTriggersPanel({ insights, onFilterChange }: Props): ReactNode
           onPress={() => setIsExpanded(!isExpanded)}
         />
       )}
-    </Panel>
+    </ContentPanel>
   );
 }
 

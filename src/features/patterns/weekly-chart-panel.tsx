@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { AppText } from '@/components/ui/app-text';
-import { Panel } from '@/components/ui/panel';
+import { ContentPanel } from '@/components/ui/content-panel';
 import { StepperRow } from '@/components/ui/stepper-row';
 import { useDateFormatter } from '@/features/journal/journal-hooks';
 import { useAnnouncement } from '@/hooks/use-announcement';
@@ -68,7 +68,7 @@ export function WeeklyChartPanel({ weeks }: { weeks: readonly WeekStatistics[] }
   );
 
   return (
-    <Panel title={WEEKLY_CHART_TITLE}>
+    <ContentPanel title={WEEKLY_CHART_TITLE}>
       <AppText variant="footnote">{layout.caption}</AppText>
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View
@@ -89,6 +89,6 @@ export function WeeklyChartPanel({ weeks }: { weeks: readonly WeekStatistics[] }
         <AppText variant="control">{formatWeekName(readoutWeek, formatter)}</AppText>
         <AppText variant="detail">{formatWeekFigures(readoutWeek)}</AppText>
       </StepperRow>
-    </Panel>
+    </ContentPanel>
   );
 }

@@ -7,7 +7,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
 import { LabelledSection } from '@/components/ui/labelled-section';
 import { RowDivider } from '@/components/ui/list-row';
-import { Panel } from '@/components/ui/panel';
+import { ContentPanel } from '@/components/ui/content-panel';
 import { ScrollScreen } from '@/components/ui/scroll-screen';
 import { TitleBar } from '@/components/ui/title-bar';
 import { useConfirmation } from '@/components/ui/use-confirmation';
@@ -43,14 +43,14 @@ export function TriggersScreen(): ReactNode {
 
   function renderList(listedUsages: TriggerUsage[]): ReactNode {
     return (
-      <Panel>
+      <ContentPanel>
         {listedUsages.map((usage, index) => (
           <Fragment key={usage.trigger.id}>
             {index > 0 && <RowDivider />}
             <TriggerItem {...usage} onDelete={() => confirmDeletion(usage)} />
           </Fragment>
         ))}
-      </Panel>
+      </ContentPanel>
     );
   }
 

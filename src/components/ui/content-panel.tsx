@@ -8,7 +8,13 @@ import { AppText } from './app-text';
 
 type Props = ViewProps & { title?: string; isFeatured?: boolean };
 
-export function Panel({ title, isFeatured, style, children, ...viewProps }: Props): ReactNode {
+export function ContentPanel({
+  title,
+  isFeatured,
+  style,
+  children,
+  ...viewProps
+}: Props): ReactNode {
   const colors = useColors();
   const elevationStyle = useElevationStyle();
   const surfaceStyle = isFeatured

@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/app-text';
 import { LabelledSection } from '@/components/ui/labelled-section';
 import { ListRow, RowDivider } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
-import { Panel } from '@/components/ui/panel';
+import { ContentPanel } from '@/components/ui/content-panel';
 import { ScrollScreen } from '@/components/ui/scroll-screen';
 import { TitleBar } from '@/components/ui/title-bar';
 import { ToggleRow } from '@/components/ui/toggle-row';
@@ -18,7 +18,7 @@ import { useServices } from '@/services/services-context';
 import { DefaultIntensityRow } from './default-intensity-row';
 import { DeleteAllRow } from './delete-all-row';
 
-export function SettingsScreen(): ReactNode {
+export function AppSettingsScreen(): ReactNode {
   const { appVersion } = useServices();
   const journal = useJournal();
   const settings = useJournalState((state) => state.settings);
@@ -37,7 +37,7 @@ export function SettingsScreen(): ReactNode {
       )}
 
       <LabelledSection label="Logging">
-        <Panel>
+        <ContentPanel>
           <ListRow
             label="Manage triggers"
             description="Add, rename, archive or delete."
@@ -55,11 +55,11 @@ export function SettingsScreen(): ReactNode {
             isOn={settings.hapticsEnabled}
             onChange={(hapticsEnabled) => updatePreferences({ hapticsEnabled })}
           />
-        </Panel>
+        </ContentPanel>
       </LabelledSection>
 
       <LabelledSection label="Your data">
-        <Panel>
+        <ContentPanel>
           <ListRow
             label="Export"
             description="A PDF or CSV to keep or share."
@@ -67,11 +67,11 @@ export function SettingsScreen(): ReactNode {
           />
           <RowDivider />
           <BackupRows />
-        </Panel>
+        </ContentPanel>
       </LabelledSection>
 
       <LabelledSection label="Privacy">
-        <Panel>
+        <ContentPanel>
           <ToggleRow
             label="Anonymous diagnostics"
             description="After an error, sends its name and code, the app version and the platform. Nothing from your log."
@@ -80,11 +80,11 @@ export function SettingsScreen(): ReactNode {
           />
           <RowDivider />
           <DeleteAllRow />
-        </Panel>
+        </ContentPanel>
       </LabelledSection>
 
       <LabelledSection label="About">
-        <Panel isFeatured>
+        <ContentPanel isFeatured>
           <AppText variant="action">Leeward {appVersion}</AppText>
           <AppText variant="detail">
             Leeward is for noticing and reflecting. It is not a medical tool, and it does not
@@ -94,7 +94,7 @@ export function SettingsScreen(): ReactNode {
             Your log lives on this phone alone. There is no account and no cloud copy, so back up
             before you change phones.
           </AppText>
-        </Panel>
+        </ContentPanel>
       </LabelledSection>
     </ScrollScreen>
   );
