@@ -7,7 +7,8 @@ import { CHROMIUM_MISSING_MESSAGE, findChromium } from './chromium';
 import { printPdf } from './print-pdf';
 
 export const LOOPBACK_ADDRESS = '127.0.0.1';
-const DEFAULT_PORT = 8081;
+const PORT = Number(process.env.PORT || 8081);
+export const PREVIEW_URL = `http://localhost:${PORT}`;
 
 const printRequestSchema = v.object({ html: v.string(), width: v.number(), height: v.number() });
 
@@ -30,20 +31,20 @@ const handleDiagnostics: RequestHandler = (request, response) => {
 
 /** Serves the helper routes on `PORT`, and passes every other request to `appHandlers`. */
 export function startPreviewServer(...appHandlers: RequestHandler[]): Server {
-  const port = Number(process.env.PORT || DEFAULT_PORT);
-  const url = `http://localhost:${port}`;
   return express()
     .use(requireLoopbackHost)
     .post(PRINT_ROUTE, json({ limit: '300mb' }), handlePrint)
     .post(DIAGNOSTICS_ROUTE, json(), handleDiagnostics)
     .use(...appHandlers)
-    .listen(port, LOOPBACK_ADDRESS, (error) => {
+    .listen(PORT, LOOPBACK_ADDRESS, (error) => {
       if (error) {
-        console.error(`Cannot listen on port ${port} (${error.message}). Set PORT to a free port.`);
+        console.error(`Cannot listen on port ${PORT} (${error.message}). Set PORT to a free port.`);
         process.exit(1);
       }
-      console.log(`\nLeeward is running at ${url}`);
-      console.log(`Sample logs: ${url}/?sample=six-months and ${url}/?sample=large\n`);
+      console.log(`\nLeeward is running at ${PREVIEW_URL}`);
+      console.log(
+        `Sample logs: ${PREVIEW_URL}/?sample=six-months and ${PREVIEW_URL}/?sample=large\n`,
+      );
       if (!findChromium()) console.warn(`PDF export is unavailable. ${CHROMIUM_MISSING_MESSAGE}`);
     });
 }
