@@ -51,7 +51,6 @@ export function useQuickLog(): (intensity: number) => void {
     if (lastTap?.intensity === intensity && time - lastTap.time < DOUBLE_TAP_INTERVAL_MS) return;
     lastTapRef.current = { intensity, time };
 
-    journal.refreshClock();
     journal.logEpisode(intensity).then(handleLogged, handleLogError);
   };
 }

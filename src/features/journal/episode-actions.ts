@@ -1,5 +1,7 @@
 import * as v from 'valibot';
 
+import { toLocalTime } from '@/lib/calendar-math';
+
 import type { Database } from './database';
 import type { ActionContext } from './journal-state';
 import { episodeSchema, type Episode } from './schemas';
@@ -24,11 +26,14 @@ export function createEpisodeActions(context: ActionContext): EpisodeActions {
   const { store, enqueueWrite, createId, getCurrentTime } = context;
 
   async function storeEpisode(database: Database, fields: EpisodeFields): Promise<Episode> {
-    const createdAt = getCurrentTime().toISOString();
+    const now = getCurrentTime();
+    const createdAt = now.toISOString();
     const record = { ...fields, id: createId(), createdAt, updatedAt: createdAt };
     const episode = v.parse(episodeSchema, record);
     await database.episodes.appendEpisodes([episode]);
-    store.setState(({ timeline }) => ({ timeline: insertEpisode(timeline, episode) }));
+    // `today` is refreshed too, so an episode just after a clock change counts on the right day.
+    const today = toLocalTime(now).dayIndex;
+    store.setState(({ timeline }) => ({ today, timeline: insertEpisode(timeline, episode) }));
     return episode;
   }
 

@@ -25,6 +25,18 @@ function getRowY({ bottom, fontSize }: Plot, row: number): number {
   return bottom + 8 + (row + 1) * (fontSize + 3);
 }
 
+/** A label goes below a point that is lower than its neighbours, where the line cannot cross it. */
+function getPointLabelY(
+  mean: number,
+  neighbours: (WeekStatistics | undefined)[],
+  plot: Plot,
+): number {
+  const [previous, next] = neighbours.map((week) => week?.meanIntensity ?? mean);
+  const belowY = plot.getY(mean) + POINT_LABEL_OFFSET + plot.fontSize * 0.6;
+  const isBelow = (previous + next) / 2 - mean > 0.5 && belowY <= plot.bottom + POINT_LABEL_OFFSET;
+  return isBelow ? belowY : plot.getY(mean) - POINT_LABEL_OFFSET;
+}
+
 function formatWeekCount({ count }: WeekStatistics): string {
   return `(${count})`;
 }
@@ -81,7 +93,11 @@ export function layoutWeekLabels(weeks: Weeks, plot: Plot): WeekLabels {
       y: getRowY(plot, firstValueRow),
     });
     if (week.meanIntensity === null) return [count];
-    const y = plot.getY(week.meanIntensity) - POINT_LABEL_OFFSET;
+    const y = getPointLabelY(
+      week.meanIntensity,
+      [weeks[weekIndex - 1], weeks[weekIndex + 1]],
+      plot,
+    );
     return [
       count,
       createLabel(formatDecimal(week.meanIntensity), { ...position, y }, VALUE_LABEL_STYLE),
