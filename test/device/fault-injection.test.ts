@@ -16,8 +16,7 @@ import {
   SECRET_TEXT,
 } from '../support/journal-model';
 
-// An operation has more storage steps on iOS, so fewer sequences give the same number of faults.
-const SEQUENCE_COUNT = process.env.EXPO_OS === 'ios' ? 5 : 6;
+const SEQUENCE_COUNT = 7;
 const MIN_FAULT_COUNT = 2500;
 const FOLLOW_UP_KEY = 'episode:follow-up';
 
