@@ -1,8 +1,8 @@
 import { useIsFocused } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type DimensionValue } from 'react-native';
-import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { CORNER_RADIUS, SPACING, TARGET_SIZE, TRANSITION_MS } from '@/constants/dimensions';
 import { useColors, useElevationStyle } from '@/hooks/use-colors';
@@ -11,54 +11,71 @@ import { AppText } from './app-text';
 import { COLUMN_STYLE } from './column-style';
 import { InlineButton } from './inline-button';
 import { useToast, useToastState } from './toast-provider';
+import type { Toast } from './toast-store';
 import { WrappingRow } from './wrapping-row';
 
-const ENTERING = FadeIn.duration(TRANSITION_MS.in);
-const EXITING = FadeOut.duration(TRANSITION_MS.out);
-
-/** Each screen has its own host, because iOS draws a modal above a toast at the root. */
-export function ToastHost({ bottom }: { bottom: DimensionValue }): ReactNode {
+function ToastContent({ toast }: { toast: Toast }): ReactNode {
   const colors = useColors();
   const elevationStyle = useElevationStyle();
-  const isFocused = useIsFocused();
-  const toast = useToastState((state) => (isFocused ? state.toast : null));
   const isPersistent = useToastState((state) => state.isPersistent);
   const { dismissToast } = useToast();
   const surfaceStyle = { backgroundColor: colors.recessed, borderColor: colors.hairline };
 
   return (
-    <View collapsable={false} style={[styles.host, COLUMN_STYLE, { bottom }]}>
-      {toast && (
-        <Animated.View entering={ENTERING} exiting={EXITING}>
-          <WrappingRow isJustified style={[styles.toast, surfaceStyle, elevationStyle]}>
-            <View role="status" style={styles.message}>
-              {toast.isSuccess && <Check size={18} color={colors.primaryText} />}
-              <AppText variant="controlStrong" style={styles.messageText}>
-                {toast.message}
-              </AppText>
-            </View>
-            <WrappingRow style={styles.actions}>
-              {toast.actions?.map((action) => (
-                <InlineButton
-                  key={action.label}
-                  label={action.label}
-                  onPress={() => {
-                    dismissToast();
-                    action.onPress();
-                  }}
-                />
-              ))}
-              {isPersistent && <InlineButton label="Dismiss" onPress={dismissToast} />}
-            </WrappingRow>
-          </WrappingRow>
-        </Animated.View>
-      )}
-    </View>
+    <WrappingRow isJustified style={[styles.toast, surfaceStyle, elevationStyle]}>
+      <View role="status" style={styles.message}>
+        {toast.isSuccess && <Check size={18} color={colors.primaryText} />}
+        <AppText variant="controlStrong" style={styles.messageText}>
+          {toast.message}
+        </AppText>
+      </View>
+      <WrappingRow style={styles.actions}>
+        {toast.actions?.map((action) => (
+          <InlineButton
+            key={action.label}
+            label={action.label}
+            onPress={() => {
+              dismissToast();
+              action.onPress();
+            }}
+          />
+        ))}
+        {isPersistent && <InlineButton label="Dismiss" onPress={dismissToast} />}
+      </WrappingRow>
+    </WrappingRow>
+  );
+}
+
+/** Each screen has its own host, because iOS draws a modal above a toast at the root. */
+export function ToastHost({ bottom }: { bottom: number }): ReactNode {
+  const isFocused = useIsFocused();
+  const isMotionReduced = useReducedMotion();
+  const toast = useToastState((state) => (isFocused ? state.toast : null));
+  const isVisible = useToastState((state) => isFocused && state.isVisible);
+  const durationMs = isVisible ? TRANSITION_MS.in : TRANSITION_MS.out;
+
+  return (
+    <Animated.View
+      aria-hidden={!isVisible}
+      style={[
+        styles.host,
+        COLUMN_STYLE,
+        {
+          bottom,
+          pointerEvents: isVisible ? 'auto' : 'none',
+          opacity: isVisible ? 1 : 0,
+          transitionProperty: 'opacity',
+          transitionDuration: isMotionReduced ? 0 : durationMs,
+        },
+      ]}
+    >
+      {toast && <ToastContent toast={toast} />}
+    </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  host: { position: 'absolute', pointerEvents: 'box-none' },
+  host: { position: 'absolute' },
   toast: {
     minHeight: TARGET_SIZE.field,
     alignContent: 'center',

@@ -1,9 +1,11 @@
 import { AccessibilityInfo } from 'react-native';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { TRANSITION_MS } from '@/constants/dimensions';
+
 const TOAST_DURATION_MS = 5000;
 
-type Toast = {
+export type Toast = {
   message: string;
   isSuccess?: boolean;
   actions?: { label: string; onPress(): void }[];
@@ -12,7 +14,9 @@ type Toast = {
 export type ToastControls = { showToast(toast: Toast): void; dismissToast(): void };
 
 export type ToastState = {
+  /** Stays set while the toast fades out. */
   toast: Toast | null;
+  isVisible: boolean;
   /** True with a screen reader on. The toast then stays until it is dismissed. */
   isPersistent: boolean;
   controls: ToastControls;
@@ -23,17 +27,20 @@ export function createToastStore(
 ): StoreApi<ToastState> {
   const store = createStore<ToastState>(() => ({
     toast: null,
+    isVisible: false,
     isPersistent: false,
     controls: { showToast, dismissToast },
   }));
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function dismissToast(): void {
-    store.setState({ toast: null });
+    store.setState({ isVisible: false });
+    clearTimeout(timer);
+    timer = setTimeout(() => store.setState({ toast: null }), TRANSITION_MS.out);
   }
 
   function showToast(toast: Toast): void {
-    store.setState({ toast });
+    store.setState({ toast, isVisible: true });
     clearTimeout(timer);
     timer = setTimeout(() => {
       if (!store.getState().isPersistent) dismissToast();
