@@ -15,8 +15,8 @@ const MAX_TRIGGER_IDS_PER_EPISODE = 2 * MAX_TRIGGER_COUNT;
 const INSTANT_PATTERN =
   /^\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])T(?:[01]\d|2[0-3]):[0-5]\d(?::[0-5]\d(?:\.\d{1,9})?)?(?:Z|[+-](?:[01]\d|2[0-3]):[0-5]\d)$/;
 
-function isInstant(text: string): boolean {
-  if (!INSTANT_PATTERN.test(text)) return false;
+function isInstant(text: unknown): boolean {
+  if (typeof text !== 'string' || !INSTANT_PATTERN.test(text)) return false;
   // `Date` reads 30 February as 2 March, so the day is compared after parsing.
   const dayOfMonth = Number(text.slice(8, 10));
   return dayOfMonth <= 28 || new Date(text.slice(0, 10)).getUTCDate() === dayOfMonth;
@@ -31,9 +31,11 @@ function fitsCodePointLimit(text: string, limit: number): boolean {
   return text.length <= limit || (text.length <= 2 * limit && countCodePoints(text) <= limit);
 }
 
-const idSchema = v.pipe(v.string(), v.nonEmpty(), v.maxLength(MAX_ID_LENGTH));
-
-const instantSchema = v.pipe(v.string(), v.check(isInstant));
+// These two run several times per episode at launch, and one check is faster than a pipeline.
+const idSchema = v.custom<string>(
+  (id) => typeof id === 'string' && id !== '' && id.length <= MAX_ID_LENGTH,
+);
+const instantSchema = v.custom<string>(isInstant);
 
 const intensitySchema = v.pipe(
   v.number(),

@@ -59,11 +59,19 @@ export function listEpisodes(timeline: Timeline): Episode[] {
 }
 
 /**
- * `dayIndex` is not monotonic where a DST change crosses midnight. The search is therefore on
- * `timestamp`, widened by one day for the UTC offset, and the result is filtered by day.
+ * `dayIndex` is not monotonic where a DST change crosses midnight, so the search is on `timestamp`.
+ * A UTC offset is under one day, so only entries within a day of either bound need their day checked.
  */
 export function selectRange(timeline: Timeline, { from, to }: DayRange): Timeline {
-  const start = findFirstIndex(timeline, (entry) => entry.timestamp >= (from - 1) * MS_PER_DAY);
-  const end = findFirstIndex(timeline, (entry) => entry.timestamp >= (to + 2) * MS_PER_DAY);
-  return timeline.slice(start, end).filter(({ dayIndex }) => dayIndex >= from && dayIndex <= to);
+  const [start, innerStart, innerEnd, end] = [
+    from - 1,
+    from + 1,
+    Math.max(from + 1, to),
+    to + 2,
+  ].map((utcDay) => findFirstIndex(timeline, (entry) => entry.timestamp >= utcDay * MS_PER_DAY));
+  const isInRange = ({ dayIndex }: TimelineEntry): boolean => dayIndex >= from && dayIndex <= to;
+  return timeline
+    .slice(start, innerStart)
+    .filter(isInRange)
+    .concat(timeline.slice(innerStart, innerEnd), timeline.slice(innerEnd, end).filter(isInRange));
 }

@@ -11,7 +11,9 @@ export function computeDayMean({ intensitySum, count }: DaySummary): number {
 /** Returns a summary for each day of `range` that has an episode. */
 export function summarizeDays(timeline: Timeline, range: DayRange): Map<DayIndex, DaySummary> {
   const summaries = new Map<DayIndex, DaySummary>();
-  for (const { dayIndex, episode } of selectRange(timeline, range)) {
+  const entries = selectRange(timeline, range);
+  for (let index = 0; index < entries.length; index++) {
+    const { dayIndex, episode } = entries[index];
     let summary = summaries.get(dayIndex);
     if (!summary) {
       summary = { count: 0, maxIntensity: 0, intensitySum: 0 };

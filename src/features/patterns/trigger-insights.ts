@@ -1,6 +1,6 @@
 import type { Trigger } from '@/features/journal/schemas';
 import type { Timeline } from '@/features/journal/timeline';
-import { createTriggerIndexResolver, sortTriggersByName } from '@/features/journal/trigger-names';
+import { sortTriggersByName } from '@/features/journal/trigger-names';
 import { computeMean } from '@/lib/numbers';
 
 import { DAY_PARTS, getDayPartIndex } from './day-parts';
@@ -23,12 +23,54 @@ export type TriggerInsights = {
   untaggedCount: number;
 };
 
+type TriggerTotals = {
+  trigger: Trigger;
+  nameOrder: number;
+  count: number;
+  intensitySum: number;
+  countsByDayPart: Histogram;
+  /** Indexed by the other trigger's `nameOrder`. */
+  pairCounts: Histogram;
+  /** The last entry that was counted, so an id that an episode repeats counts once. */
+  lastEntryIndex: number;
+};
+
+/**
+ * Adds `entries` to `totals`, and returns the number of entries with no known trigger. It allocates
+ * nothing per entry, not even a `for…of` iterator, because allocation dominates without a JIT.
+ */
+function accumulateTotals(entries: Timeline, totals: readonly TriggerTotals[]): number {
+  const totalsById = new Map(totals.map((total) => [total.trigger.id, total]));
+  const matches: TriggerTotals[] = [];
+  let untaggedCount = 0;
+
+  for (let entryIndex = 0; entryIndex < entries.length; entryIndex++) {
+    const { episode, minuteOfDay } = entries[entryIndex];
+    let matchCount = 0;
+    for (let idIndex = 0; idIndex < episode.triggerIds.length; idIndex++) {
+      const total = totalsById.get(episode.triggerIds[idIndex]);
+      if (!total || total.lastEntryIndex === entryIndex) continue;
+      total.lastEntryIndex = entryIndex;
+      total.count += 1;
+      total.intensitySum += episode.intensity;
+      total.countsByDayPart[getDayPartIndex(minuteOfDay)] += 1;
+      for (let matchIndex = 0; matchIndex < matchCount; matchIndex++) {
+        total.pairCounts[matches[matchIndex].nameOrder] += 1;
+        matches[matchIndex].pairCounts[total.nameOrder] += 1;
+      }
+      matches[matchCount] = total;
+      matchCount += 1;
+    }
+    if (matchCount === 0) untaggedCount += 1;
+  }
+  return untaggedCount;
+}
+
 export function computeTriggerInsights(
   entries: Timeline,
   triggers: readonly Trigger[],
 ): TriggerInsights {
   const sortedTriggers = sortTriggersByName(triggers);
-  const resolveIndexes = createTriggerIndexResolver(sortedTriggers);
   const totals = sortedTriggers.map((trigger, nameOrder) => ({
     trigger,
     nameOrder,
@@ -36,24 +78,9 @@ export function computeTriggerInsights(
     intensitySum: 0,
     countsByDayPart: createHistogram(DAY_PARTS.length),
     pairCounts: createHistogram(sortedTriggers.length),
+    lastEntryIndex: -1,
   }));
-  let untaggedCount = 0;
-
-  // Indexed loops, because `for…of` allocates an iterator per episode without a JIT.
-  for (let entryIndex = 0; entryIndex < entries.length; entryIndex++) {
-    const { episode, minuteOfDay } = entries[entryIndex];
-    const indexes = resolveIndexes(episode);
-    if (indexes.length === 0) untaggedCount += 1;
-    for (let position = 0; position < indexes.length; position++) {
-      const total = totals[indexes[position]];
-      total.count += 1;
-      total.intensitySum += episode.intensity;
-      total.countsByDayPart[getDayPartIndex(minuteOfDay)] += 1;
-      for (let other = 0; other < indexes.length; other++) {
-        if (other !== position) total.pairCounts[indexes[other]] += 1;
-      }
-    }
-  }
+  const untaggedCount = accumulateTotals(entries, totals);
 
   const rankedTriggers = totals
     .filter((total) => total.count > 0)
