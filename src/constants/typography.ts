@@ -9,7 +9,7 @@ export const FONT_FAMILY = {
 } as const;
 
 export const TEXT_STYLES = {
-  weekday: { fontFamily: FONT_FAMILY.serif, fontSize: 44, lineHeight: 50 },
+  weekday: { fontFamily: FONT_FAMILY.serif, fontSize: 44, lineHeight: 54 },
   screenTitle: { fontFamily: FONT_FAMILY.bold, fontSize: 34, lineHeight: 40 },
   figure: { fontFamily: FONT_FAMILY.bold, fontSize: 28, lineHeight: 34 },
   sectionTitle: { fontFamily: FONT_FAMILY.bold, fontSize: 20, lineHeight: 26 },

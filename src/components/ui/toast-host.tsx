@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { CORNER_RADIUS, SPACING, TARGET_SIZE, TRANSITION_MS } from '@/constants/dimensions';
-import { useColors, useElevationStyle } from '@/hooks/use-colors';
+import { useColors } from '@/hooks/use-colors';
 
 import { AppText } from './app-text';
 import { COLUMN_STYLE } from './column-style';
@@ -16,13 +16,12 @@ import { WrappingRow } from './wrapping-row';
 
 function ToastContent({ toast }: { toast: Toast }): ReactNode {
   const colors = useColors();
-  const elevationStyle = useElevationStyle();
   const isPersistent = useToastState((state) => state.isPersistent);
   const { dismissToast } = useToast();
   const surfaceStyle = { backgroundColor: colors.recessed, borderColor: colors.hairline };
 
   return (
-    <WrappingRow isJustified style={[styles.toast, surfaceStyle, elevationStyle]}>
+    <WrappingRow isJustified style={[styles.toast, surfaceStyle]}>
       <View role="status" style={styles.message}>
         {toast.isSuccess && <Check size={18} color={colors.primaryText} />}
         <AppText variant="controlStrong" style={styles.messageText}>
