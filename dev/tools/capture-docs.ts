@@ -34,9 +34,10 @@ async function captureDocs(): Promise<void> {
   await page.emulateMedia({ colorScheme: 'light' });
   await captureScreen('patterns');
 
-  await page
-    .getByText('Weekly average')
-    .evaluate((title) => title.scrollIntoView({ block: 'center' }));
+  await page.getByText('Top triggers').evaluate((title) => {
+    title.style.scrollMarginTop = '36px';
+    title.scrollIntoView();
+  });
   await captureScreen('insights');
 
   await page.goto(`${PREVIEW_URL}/export?range=90`);
