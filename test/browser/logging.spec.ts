@@ -69,6 +69,8 @@ test('details that are added to a quick log survive a reload', async ({ app, pag
 test('dragging the slider sets the intensity', async ({ app }) => {
   await app.openApp('/episode/new');
   const slider = app.getControl('slider', 'Intensity');
+  // The slider has no width until its first layout, and a forced drag does not wait for that.
+  await expect(slider).toBeVisible();
 
   await slider.dragTo(app.getButton('Increase intensity'), { steps: 5, force: true });
 

@@ -21,11 +21,11 @@ const MIN_FAULT_COUNT = 2500;
 const FOLLOW_UP_KEY = 'episode:follow-up';
 
 /** What happens to the disk between the fault and the next launch. */
-const DISK_EVENTS = [
-  () => undefined,
-  () => fakeDevice.discardAsyncStorage(),
-  () => fakeDevice.purgeCacheDirectory(),
-];
+const DISK_EVENTS = {
+  none: () => undefined,
+  discardedStore: () => fakeDevice.discardAsyncStorage(),
+  purgedCache: () => fakeDevice.purgeCacheDirectory(),
+};
 
 let nextId;
 
@@ -119,24 +119,33 @@ async function recordScenarios(sequence) {
   return scenarios;
 }
 
-test('a crash or a rejected call at any storage step loses no acknowledged change', async () => {
-  const scenarios = [];
-  for (const sequence of fc.sample(arbitrarySequence, SEQUENCE_COUNT)) {
-    scenarios.push(...(await recordScenarios(sequence)));
-  }
-
+/** Injects both kinds of fault at every step of `scenarios`, and returns the number injected. */
+async function injectFaults(scenarios, selectDiskEvent) {
   let faultCount = 0;
   for (const scenario of scenarios) {
     for (let stepIndex = 0; stepIndex < scenario.stepCount; stepIndex++) {
       for (const kind of ['crash', 'reject']) {
         const fault = { operationName: scenario.operation.name, stepIndex, kind };
-        const diskEvent = DISK_EVENTS[faultCount % DISK_EVENTS.length];
-        const violations = await findViolations(scenario, fault, diskEvent);
+        const violations = await findViolations(scenario, fault, selectDiskEvent(faultCount));
         expect({ fault, violations }).toEqual({ fault, violations: [] });
         faultCount += 1;
       }
     }
   }
+  return faultCount;
+}
+
+test('random sequences lose no acknowledged change to a fault at any storage step', async () => {
+  const scenarios = [];
+  for (const sequence of fc.sample(arbitrarySequence, SEQUENCE_COUNT)) {
+    scenarios.push(...(await recordScenarios(sequence)));
+  }
+  const diskEvents = Object.values(DISK_EVENTS);
+
+  const faultCount = await injectFaults(
+    scenarios,
+    (index) => diskEvents[index % diskEvents.length],
+  );
 
   process.stdout.write(`${process.env.EXPO_OS}: ${faultCount} injected faults\n`);
   expect(faultCount).toBeGreaterThanOrEqual(MIN_FAULT_COUNT);
@@ -144,3 +153,31 @@ test('a crash or a rejected call at any storage step loses no acknowledged chang
     new Set(OPERATION_NAMES),
   );
 }, 180_000);
+
+// Each case fails on iOS without one rule of `createPaddedStorage`.
+test.each([
+  {
+    description: 'creating a key',
+    operationNames: ['toggleDiagnostics', 'log'],
+    diskEvent: 'purgedCache',
+  },
+  {
+    description: 'growing and shrinking a value',
+    operationNames: ['log', 'editEpisode', 'editEpisode', 'editEpisode'],
+    diskEvent: 'purgedCache',
+  },
+  {
+    description: 'removing keys',
+    operationNames: ['log', 'editEpisode', 'deleteAll'],
+    diskEvent: 'discardedStore',
+  },
+])(
+  '$description survives every fault followed by $diskEvent',
+  async ({ operationNames, diskEvent }) => {
+    const scenarios = await recordScenarios(
+      operationNames.map((name, index) => ({ name, choice: index })),
+    );
+
+    expect(await injectFaults(scenarios, () => DISK_EVENTS[diskEvent])).toBeGreaterThan(0);
+  },
+);
