@@ -60,7 +60,7 @@ async function runWithFault(disk, operation, fault) {
   return { journal, isAcknowledged };
 }
 
-/** After a rejected call the process lives on, so the user logs one more episode. */
+/** A rejected call does not end the process, so one more episode is logged before the relaunch. */
 async function logFollowUp(journal) {
   if (journal.store.getState().status !== 'ready') await journal.loadData();
   nextId = 'follow-up';
