@@ -1,4 +1,4 @@
-export const SPACING = { x1: 4, x2: 8, x3: 12, x4: 16, x6: 24, x8: 32, x12: 48 } as const;
+export const SPACING = { x1: 4, x2: 8, x3: 12, x4: 16, x6: 24, x8: 32 } as const;
 
 export const CORNER_RADIUS = { badge: 12, control: 18, panel: 24, full: 999 } as const;
 

@@ -11,7 +11,7 @@ type Props = {
   icon: LucideIcon;
   label: string;
   onPress(): void;
-  variant?: 'plain' | 'recessed' | 'elevated';
+  variant?: 'recessed' | 'elevated';
   isDisabled?: boolean;
 };
 

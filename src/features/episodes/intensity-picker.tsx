@@ -10,7 +10,7 @@ const INTENSITY_ROWS = [listIntegers(1, 5), listIntegers(6, 10)];
 type Props = {
   /** Names the group, and prefixes each option's accessible name. */
   label: string;
-  value: number | null;
+  value: number;
   onChange(intensity: number): void;
 };
 
