@@ -11,18 +11,12 @@ import { ScrollScreen } from '@/components/ui/scroll-screen';
 import { TitleBar } from '@/components/ui/title-bar';
 import { useToast } from '@/components/ui/toast-provider';
 import { ToggleRow } from '@/components/ui/toggle-row';
-import {
-  DEFAULT_RANGE_PRESET,
-  findRangeError,
-  getSelectableRange,
-  RANGE_PRESETS,
-  resolveRange,
-  type RangeSelection,
-} from '@/features/journal/day-ranges';
-import { useJournal, useJournalState, useToday } from '@/features/journal/journal-hooks';
+import { DEFAULT_RANGE_PRESET, RANGE_PRESETS } from '@/features/journal/day-ranges';
+import { useJournal, useJournalState } from '@/features/journal/journal-hooks';
 import { RangePicker } from '@/features/journal/range-controls';
 import { selectRange } from '@/features/journal/timeline';
 import { UnreadableNotice } from '@/features/journal/unreadable-notice';
+import { useRangeSelection } from '@/features/journal/use-range-selection';
 import { useExclusiveTask } from '@/hooks/use-exclusive-task';
 import { formatCount } from '@/lib/numbers';
 import { waitForPaint } from '@/lib/wait-for-paint';
@@ -37,18 +31,16 @@ export function ExportScreen(): ReactNode {
   const { printer, files } = useServices();
   const journal = useJournal();
   const timeline = useJournalState((state) => state.timeline);
-  const today = useToday();
   const { showToast, dismissToast } = useToast();
   const { isRunning, runTask } = useExclusiveTask();
-  const [selection, setSelection] = useState<RangeSelection>(
+  const dates = useRangeSelection(
     RANGE_PRESETS.find((preset) => preset === params.range) ?? DEFAULT_RANGE_PRESET,
   );
   const [format, setFormat] = useState<ExportFormat>('pdf');
   const [includeNotes, setIncludeNotes] = useState(false);
 
-  const range = resolveRange(selection, timeline, today);
-  const selectableRange = getSelectableRange(timeline, today);
-  const isRangeValid = findRangeError(range, selectableRange) === null;
+  const { range } = dates;
+  const isRangeValid = dates.error === null;
   const episodeCount = selectRange(timeline, range).length;
   const request = { ...range, format, includeNotes };
   const exportError = findExportError(request, episodeCount);
@@ -89,12 +81,7 @@ export function ExportScreen(): ReactNode {
       <TitleBar title="Export" trailing={<CloseButton />} />
       <UnreadableNotice consequence="They won't be in the file." />
       <LabelledSection label="Range">
-        <RangePicker
-          selection={selection}
-          range={range}
-          selectableRange={selectableRange}
-          onChange={setSelection}
-        />
+        <RangePicker {...dates} />
       </LabelledSection>
       <LabelledSection label="Format">
         <FormatPicker value={format} onChange={setFormat} />

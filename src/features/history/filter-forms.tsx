@@ -1,37 +1,28 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { ActionButton } from '@/components/ui/action-button';
 import { AppText } from '@/components/ui/app-text';
 import { OptionButton } from '@/components/ui/option-button';
 import { WrappingRow } from '@/components/ui/wrapping-row';
 import { IntensityPicker } from '@/features/episodes/intensity-picker';
-import { findRangeError, getSelectableRange, resolveRange } from '@/features/journal/day-ranges';
-import { useJournalState, useToday, useTriggers } from '@/features/journal/journal-hooks';
+import { useTriggers } from '@/features/journal/journal-hooks';
 import { RangePicker } from '@/features/journal/range-controls';
 import { sortTriggersByName } from '@/features/journal/trigger-names';
+import { useRangeSelection } from '@/features/journal/use-range-selection';
 
 import type { HistoryFilters } from './history-query';
 
 type Props = { filters: HistoryFilters; onApply(changes: Partial<HistoryFilters>): void };
 
 export function DatesFilterForm({ filters, onApply }: Props): ReactNode {
-  const timeline = useJournalState((state) => state.timeline);
-  const today = useToday();
-  const [dates, setDates] = useState(filters.dates);
-  const range = resolveRange(dates, timeline, today);
-  const selectableRange = getSelectableRange(timeline, today);
+  const dates = useRangeSelection(filters.dates);
   return (
     <>
-      <RangePicker
-        selection={dates}
-        range={range}
-        selectableRange={selectableRange}
-        onChange={setDates}
-      />
+      <RangePicker {...dates} />
       <ActionButton
         label="Apply"
-        isDisabled={findRangeError(range, selectableRange) !== null}
-        onPress={() => onApply({ dates })}
+        isDisabled={dates.error !== null}
+        onPress={() => onApply({ dates: dates.selection })}
       />
     </>
   );

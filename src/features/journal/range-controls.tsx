@@ -5,16 +5,10 @@ import { InlineError } from '@/components/ui/inline-error';
 import { OptionButton } from '@/components/ui/option-button';
 import { WrappingRow } from '@/components/ui/wrapping-row';
 import { SPACING } from '@/constants/dimensions';
-import type { DayRange } from '@/lib/calendar-math';
 
-import {
-  findRangeError,
-  formatPreset,
-  RANGE_PRESETS,
-  type RangePreset,
-  type RangeSelection,
-} from './day-ranges';
+import { formatPreset, RANGE_PRESETS, type RangePreset, type RangeSelection } from './day-ranges';
 import { LocalTimeInput } from './local-time-input';
+import type { RangeSelectionState } from './use-range-selection';
 
 /** Noon exists on every day, and midnight does not. */
 const NOON_MINUTE = 720;
@@ -47,16 +41,8 @@ export function RangePresetPicker({ selection, onChange }: PresetProps): ReactNo
   );
 }
 
-type Props = {
-  selection: RangeSelection;
-  /** The days that `selection` resolves to. */
-  range: DayRange;
-  selectableRange: DayRange;
-  onChange(selection: RangeSelection): void;
-};
-
-export function RangePicker({ selection, range, selectableRange, onChange }: Props): ReactNode {
-  const error = findRangeError(range, selectableRange);
+export function RangePicker(props: RangeSelectionState): ReactNode {
+  const { selection, range, selectableRange, error, onChange } = props;
   return (
     <View style={styles.picker}>
       <RangePresetPicker selection={selection} onChange={onChange} />
