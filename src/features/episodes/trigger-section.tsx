@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 
 import { InlineButton } from '@/components/ui/inline-button';
 import { LabelledSection } from '@/components/ui/labelled-section';
@@ -42,10 +42,16 @@ export function TriggerSection(props: Props): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
   const [isAdding, setIsAdding] = useState(false);
 
-  const selectable = sortTriggersByName(triggers).filter(
-    (trigger) => !trigger.archived || originalIds.includes(trigger.id),
+  // The compiler would key these on `draft`, which changes with every keystroke.
+  const selectable = useMemo(
+    () =>
+      sortTriggersByName(triggers).filter(
+        (trigger) => !trigger.archived || originalIds.includes(trigger.id),
+      ),
+    [triggers, originalIds],
   );
-  const collapsedIds = [...listFrequentIds(timeline, selectable), ...originalIds, ...triggerIds];
+  const frequentIds = useMemo(() => listFrequentIds(timeline, selectable), [timeline, selectable]);
+  const collapsedIds = [...frequentIds, ...originalIds, ...triggerIds];
   const visible = selectable.filter((trigger) => isExpanded || collapsedIds.includes(trigger.id));
   const canSubmit = hasNewTriggerName(draft) && error === null;
 

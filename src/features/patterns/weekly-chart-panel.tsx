@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -44,9 +44,13 @@ function describeChart(weeks: readonly WeekStatistics[], formatter: DateFormatte
 
 export function WeeklyChartPanel({ weeks }: { weeks: readonly WeekStatistics[] }): ReactNode {
   const formatter = useDateFormatter();
-  const chartSize = useChartSize();
+  const { width, fontSize } = useChartSize();
   const [selectedStartDay, setSelectedStartDay] = useState<DayIndex | null>(null);
-  const layout = layoutWeeklyChart(weeks, { ...chartSize, plotHeight: PLOT_HEIGHT, formatter });
+  // The compiler does not cache this, and a drag renders once per week that it crosses.
+  const layout = useMemo(
+    () => layoutWeeklyChart(weeks, { width, fontSize, plotHeight: PLOT_HEIGHT, formatter }),
+    [weeks, width, fontSize, formatter],
+  );
 
   const selectedIndex = weeks.findIndex((week) => week.startDay === selectedStartDay);
   const hasSelection = selectedIndex !== -1;
