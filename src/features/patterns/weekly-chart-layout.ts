@@ -28,11 +28,27 @@ function createGridlines({ left, width, fontSize, getY }: Plot): Shape[] {
   });
 }
 
-function createGuideLine(weekIndex: number, { getX, top, bottom }: Plot): Shape & { type: 'path' } {
+function createGuideLine(weekIndex: number, { getX, top, bottom }: Plot): Shape {
   return {
     type: 'path',
     d: `M${getX(weekIndex)} ${top}V${bottom + 6}`,
     stroke: 'hairline',
+    strokeWidth: 1,
+  };
+}
+
+/** A band behind the week, because a line would cover the decimal point of its label. */
+function createCursor(weekIndex: number, { getX, bottom, weekWidth, fontSize }: Plot): Shape {
+  const width = clampNumber(weekWidth, 8, fontSize * 2.5);
+  return {
+    type: 'rect',
+    x: getX(weekIndex) - width / 2,
+    y: 1,
+    width,
+    height: bottom + 6,
+    rx: 4,
+    fill: 'accentTint',
+    stroke: 'shade3',
     strokeWidth: 1,
   };
 }
@@ -88,10 +104,6 @@ export function layoutWeeklyChart(
     caption: `Weeks start on Monday. ${labelsCaption} Hollow: part of a week.`,
     findWeekIndex: (x) =>
       clampNumber(Math.round((x - plot.getX(0)) / plot.weekWidth), 0, weeks.length - 1),
-    createCursor: (weekIndex) => ({
-      ...createGuideLine(weekIndex, plot),
-      stroke: 'chartBar',
-      strokeWidth: 2,
-    }),
+    createCursor: (weekIndex) => createCursor(weekIndex, plot),
   };
 }
